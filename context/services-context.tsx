@@ -1,0 +1,29 @@
+import { type ComponentType, createContext, useContext } from 'react';
+
+import type { DateRequest } from '@/lib/services/date-picker';
+import type { Files } from '@/lib/services/files';
+import type { Notifier } from '@/lib/services/notifier';
+import type { Printer } from '@/lib/services/printer';
+import type { Region } from '@/lib/services/region';
+import type { KeyValueStorage } from '@/lib/services/storage';
+
+/** All that the app needs from outside itself. An entry point builds these and hands them in. */
+export interface Services {
+  storage: KeyValueStorage;
+  now: () => Date;
+  newId: () => string;
+  region: Region;
+  notifier: Notifier;
+  files: Files;
+  printer: Printer;
+  /** Asks for a date or a time for as long as it is mounted. */
+  DatePicker: ComponentType<DateRequest>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it');
+  return services;
+}
