@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/root';
+
+import { createBrowserServices } from './browser/browser-services';
+
+registerRootComponent(createApp(createBrowserServices()));
