@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+
+interface Motion {
+  duration: number;
+  loop?: boolean;
+}
+
+/** A value that runs from 0 to 1 on mount, or jumps there for those who ask for less motion. */
+export function useMotion({ duration, loop = false }: Motion): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const timing = Animated.timing(progress, {
+      toValue: 1,
+      duration,
+      easing: loop ? Easing.inOut(Easing.sin) : Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    const animation = loop ? Animated.loop(timing) : timing;
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (reduced) progress.setValue(1);
+      else if (mounted) animation.start();
+    });
+    return () => {
+      mounted = false;
+      animation.stop();
+    };
+  }, [progress, duration, loop]);
+
+  return progress;
+}
