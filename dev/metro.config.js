@@ -10,7 +10,6 @@ config.watchFolders = [path.dirname(__dirname)];
 // NativeWind finds its files from the working directory, so Expo runs in this folder.
 module.exports = withNativeWind(config, {
   input: '../global.css',
-  configPath: '../tailwind.config',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

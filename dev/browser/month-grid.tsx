@@ -62,7 +62,7 @@ export function MonthGrid({ value, min, max, onChange }: MonthGridProps): ReactE
               style={{ gridColumn: getISODay(day) }}
               className={clsx(
                 'rounded-full disabled:opacity-30',
-                date === value ? 'bg-primary font-bold text-primary-foreground' : 'hover:bg-muted',
+                date === value ? 'bg-primary font-bold text-on-tone' : 'hover:bg-muted',
                 date === today && 'border border-primary',
               )}
             >
