@@ -1,4 +1,4 @@
-const path = require('node:path');
+const { platformSelect } = require('nativewind/theme');
 
 // Tailwind loads this file through its own TypeScript loader.
 const { palettes } = require('./constants/palette');
@@ -10,15 +10,17 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  // Absolute, because the preview is built with dev/ as its project root.
-  content: ['app', 'components', 'context', 'device', 'dev'].map((folder) =>
-    path.join(__dirname, folder, '**/*.{ts,tsx}'),
-  ),
+  content: {
+    // To this file, because the preview is built from dev/.
+    relative: true,
+    files: ['./{app,components,context,device,dev/browser}/**/*.{ts,tsx}'],
+  },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...colors },
     extend: {
+      fontFamily: { mono: platformSelect({ ios: 'Menlo', default: 'monospace' }) },
       maxWidth: { column: '640px' },
       borderRadius: { sheet: '32px' },
     },

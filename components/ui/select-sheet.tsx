@@ -7,6 +7,7 @@ import type { PickerProps } from '@/components/ui/option';
 import { RadioRow } from '@/components/ui/radio-row';
 import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
+import { matchesSearch } from '@/lib/text';
 
 const MOST_WITHOUT_SEARCH = 7;
 const FIRST_ROWS = 30;
@@ -38,10 +39,7 @@ export function SelectSheet<Value extends string>({
     );
   }
 
-  const wanted = query.trim().toLowerCase();
-  const found = options.filter((option) =>
-    `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(wanted),
-  );
+  const found = options.filter((option) => matchesSearch(query, [option.label, option.hint]));
   return (
     <Sheet title={label} onClose={onClose} scroll={false}>
       <SearchBox label="Search" value={query} onChange={setQuery} className="mx-5 mb-3" />

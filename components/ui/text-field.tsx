@@ -6,13 +6,13 @@ import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Input, type InputProps } from '@/components/ui/input';
 import { type BoundFieldProps, useBoundField } from '@/components/ui/use-bound-field';
+import { matchesSearch } from '@/lib/text';
 
 const MOST_SUGGESTIONS = 4;
 
 function suggestionsFor(text: string, known: readonly string[]): string[] {
-  const typed = text.trim().toLowerCase();
   if (known.includes(text)) return [];
-  return known.filter((word) => word.toLowerCase().includes(typed)).slice(0, MOST_SUGGESTIONS);
+  return known.filter((word) => matchesSearch(text, [word])).slice(0, MOST_SUGGESTIONS);
 }
 
 export interface TextFieldProps<Values extends FieldValues, Output>
