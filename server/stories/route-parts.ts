@@ -1,0 +1,16 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+import { storyIdSchema, storyPageSchema, storySchema } from '../../lib/stories/contract';
+import { answers } from '../openapi';
+
+export const params = z.object({ id: storyIdSchema });
+export const ONE_STORY = answers({ 200: storySchema });
+export const ONE_PAGE = answers({ 200: storyPageSchema });
+
+export function sendPage(reply: FastifyReply, json: string): FastifyReply {
+  return reply
+    .type('application/json; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(json);
+}
