@@ -1,3 +1,5 @@
+import { startStoriesCompanion } from '../stories/start-companion';
+
 /** Where the app will be opened. */
 export interface PreviewAddress {
   /** "localhost", or with `--lan` this computer's address on the local network. */
@@ -21,4 +23,4 @@ interface Companion {
 }
 
 /** What `npm run dev` starts beside the app. */
-export const companions: Companion[] = [];
+export const companions: Companion[] = [{ name: 'Stories', start: startStoriesCompanion }];
