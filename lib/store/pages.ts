@@ -1,0 +1,38 @@
+import type { DocRef, Draft } from '@/lib/store/documents';
+
+/** A save rewrites one page, so its cost does not grow with the farm. */
+const PAGE_SIZE = 20;
+
+export interface Page<T> {
+  ref: DocRef;
+  items: T[];
+}
+
+/** Lays `items` over the old pages: unchanged pages stay as they are, and new items go last. */
+export function repage<T>(
+  pages: readonly Page<T>[],
+  items: readonly T[],
+  idOf: (item: T) => string,
+  draft: Draft,
+): Page<T>[] {
+  const unplaced = new Map(items.map((item) => [idOf(item), item]));
+  const groups = pages.map((page) =>
+    page.items.flatMap((old) => {
+      const item = unplaced.get(idOf(old));
+      unplaced.delete(idOf(old));
+      return item ? [item] : [];
+    }),
+  );
+  for (const item of unplaced.values()) {
+    const last = groups.at(-1);
+    if (last && last.length < PAGE_SIZE) last.push(item);
+    else groups.push([item]);
+  }
+  return groups.flatMap((group, index) => {
+    const old = pages[index];
+    if (old?.items.length === group.length && old.items.every((item, at) => item === group[at])) {
+      return old;
+    }
+    return group.length === 0 ? [] : { ref: draft.add(group), items: group };
+  });
+}
