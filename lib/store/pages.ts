@@ -16,7 +16,7 @@ export function repage<T>(
   draft: Draft,
 ): Page<T>[] {
   const unplaced = new Map(items.map((item) => [idOf(item), item]));
-  const groups = pages.map((page) =>
+  const groups: T[][] = pages.map((page) =>
     page.items.flatMap((old) => {
       const item = unplaced.get(idOf(old));
       unplaced.delete(idOf(old));

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import type { Batch } from '@/lib/records/batch';
+
+export default function OutcomeSheet(_props: {
+  batch: Batch;
+  onClose: () => void;
+}): ReactElement | null {
+  return null;
+}

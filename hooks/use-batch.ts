@@ -1,0 +1,14 @@
+import { useFarm } from '@/context/farm-context';
+import { useToday } from '@/context/today-context';
+import type { Batch } from '@/lib/records/batch';
+import { type BatchStatus, broodingBatchIds, statusOf } from '@/lib/schedule/status';
+
+/** Undefined once the batch has been deleted. */
+export function useBatch(batchId: string | undefined): Batch | undefined {
+  return useFarm(({ batches }) => batches.find(({ id }) => id === batchId));
+}
+
+export function useBatchStatus(batch: Batch): BatchStatus {
+  const brooders = useFarm((farm) => farm.brooders);
+  return statusOf(batch, useToday(), broodingBatchIds(brooders));
+}
