@@ -9,3 +9,4 @@ const spreadSchema = z.tuple([z.number(), z.number(), z.number(), z.int().min(1)
 export const loggerIntervalSchema = z.tuple([moment, spreadSchema, spreadSchema.nullable()]);
 
 export type LoggerInterval = z.infer<typeof loggerIntervalSchema>;
+export type Spread = z.infer<typeof spreadSchema>;
