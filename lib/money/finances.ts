@@ -1,4 +1,5 @@
 import type { Batch } from '@/lib/records/batch';
+import { COST_KINDS, type MoneyKind } from '@/lib/records/kinds';
 import { percentOf, roundTo, sumOf } from '@/lib/units/rounding';
 
 /** Amounts are whole hundredths. Null means that there is nothing to divide by. */
@@ -21,10 +22,11 @@ export function financesFrom(cost: number, revenue: number, hatched: number): Fi
   };
 }
 
+export function totalOfKind(money: Batch['money'], kind: MoneyKind): number {
+  return sumOf(money, (entry) => (entry.kind === kind ? entry.amount : 0));
+}
+
 export function financesOf({ money, outcome }: Pick<Batch, 'money' | 'outcome'>): Finances {
-  return financesFrom(
-    sumOf(money, ({ kind, amount }) => (kind === 'sale' ? 0 : amount)),
-    sumOf(money, ({ kind, amount }) => (kind === 'sale' ? amount : 0)),
-    outcome?.hatched ?? 0,
-  );
+  const cost = sumOf(COST_KINDS, (kind) => totalOfKind(money, kind));
+  return financesFrom(cost, totalOfKind(money, 'sale'), outcome?.hatched ?? 0);
 }

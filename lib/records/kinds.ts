@@ -24,7 +24,8 @@ export const BIRD_GROUPS = [
 ] as const;
 export type BirdGroup = (typeof BIRD_GROUPS)[number];
 
-export const MONEY_KINDS = ['eggs', 'electricity', 'feed', 'other', 'sale'] as const;
+export const COST_KINDS = ['eggs', 'electricity', 'feed', 'other'] as const;
+export const MONEY_KINDS = [...COST_KINDS, 'sale'] as const;
 export type MoneyKind = (typeof MONEY_KINDS)[number];
 
 export const MONEY_KIND_NAMES: Record<MoneyKind, string> = {
