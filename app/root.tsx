@@ -9,6 +9,7 @@ import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { ToastHost } from '@/components/ui/toast';
 import { FarmContext, useFarm } from '@/context/farm-context';
 import { FormatProvider } from '@/context/format-context';
+import { RemindersProvider } from '@/context/reminders-context';
 import { type Services, ServicesContext } from '@/context/services-context';
 import { ThemeProvider } from '@/context/theme-context';
 import { TodayProvider } from '@/context/today-context';
@@ -23,7 +24,9 @@ function ThemedApp(): ReactElement {
         <TodayProvider>
           <FormatProvider>
             <RecordsGate>
-              <RootNavigator />
+              <RemindersProvider>
+                <RootNavigator />
+              </RemindersProvider>
             </RecordsGate>
           </FormatProvider>
         </TodayProvider>

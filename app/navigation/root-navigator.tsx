@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import { lazy, type ReactElement, useState } from 'react';
 
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import { screenLayout } from '@/app/navigation/screen-layout';
 import { TabsNavigator } from '@/app/navigation/tabs-navigator';
+import { useNoticeTaps } from '@/app/navigation/use-notice-taps';
 import { usePalette, useScheme } from '@/context/theme-context';
 import type { Routes } from '@/lib/routes';
 
@@ -31,6 +32,8 @@ const Moderation = lazy(() => import('@/app/stories/moderation-screen'));
 const Account = lazy(() => import('@/app/settings/account-screen'));
 
 export function RootNavigator(): ReactElement {
+  const [ready, setReady] = useState(false);
+  useNoticeTaps(ready);
   const { background } = usePalette();
   const theme = {
     ...DefaultTheme,
@@ -38,7 +41,12 @@ export function RootNavigator(): ReactElement {
     colors: { ...DefaultTheme.colors, background },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setReady(true)}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={TabsNavigator} />
         <Stack.Screen name="NewBatch" component={NewBatch} />
