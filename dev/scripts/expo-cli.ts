@@ -1,23 +1,27 @@
-import { type ChildProcess, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 export const ROOT = path.resolve(__dirname, '../..');
 export const DEV = path.join(ROOT, 'dev');
 
+const CLI = require.resolve('expo/bin/cli');
+
 type Settings = Record<string, string>;
 
-const NO_INTERNET: Settings = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
+function environment(settings?: Settings): NodeJS.ProcessEnv {
+  return { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...settings };
+}
 
-export function startExpo(cwd: string, args: string[], settings: Settings = {}): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+export function startExpo(cwd: string, args: string[], settings: Settings): ChildProcess {
+  return spawn(process.execPath, [CLI, ...args], {
     cwd,
-    env: { ...NO_INTERNET, ...process.env, ...settings },
+    env: environment(settings),
     stdio: 'inherit',
   });
 }
 
+/** Quiet unless it fails, when the error carries Expo's output. */
 export async function runExpo(cwd: string, args: string[], settings?: Settings): Promise<void> {
-  const [code] = await once(startExpo(cwd, args, settings), 'exit');
-  if (code !== 0) throw new Error(`expo ${args.join(' ')} ended with code ${code}`);
+  await promisify(execFile)(process.execPath, [CLI, ...args], { cwd, env: environment(settings) });
 }

@@ -1,3 +1,4 @@
+import { heatOn } from '@/lib/brooders/heat-plan';
 import { incubatorName } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';
@@ -37,10 +38,10 @@ export function batchAdvice(
   }
 }
 
-export function brooderAdvice({ day }: Chore, { bird }: Brooder): string {
+export function brooderAdvice({ day, date }: Chore, brooder: Brooder, format: Format): string {
   const care =
-    bird.chick === 'altricial'
-      ? 'Check that the chicks are warm and being fed.'
-      : 'Check the heat, water and feed.';
-  return `Day ${day}. ${care}`;
+    brooder.bird.chick === 'altricial'
+      ? 'see that the chicks are being fed'
+      : 'top up water and feed';
+  return `Day ${day}. Aim for ${format.temperature(heatOn(brooder, date))}, and ${care}.`;
 }

@@ -61,7 +61,7 @@ export function farmReminders(farm: Farm, region: Region, now: Date): Reminder[]
       target: { brooderId: brooder.id },
       subject: brooder.name,
       chores: brooderChores(brooder),
-      adviceFor: (chore) => brooderAdvice(chore, brooder),
+      adviceFor: (chore) => brooderAdvice(chore, brooder, format),
     }));
   return [...batches, ...brooders].flatMap((source) => remindersOf(source, farm.settings, now));
 }
