@@ -13,6 +13,8 @@ export const weighingSchema = z.discriminatedUnion('method', [
     grossGrams: grams,
     tareGrams: z.number().min(0),
     eggCount: wholeWithin(LIMITS.eggs),
+    /** What the eggs taken off since the tray's last weighing weigh now. */
+    takenOutGrams: grams.optional(),
   }),
   z.strictObject({
     id,
@@ -23,3 +25,4 @@ export const weighingSchema = z.discriminatedUnion('method', [
 ]);
 
 export type Weighing = z.infer<typeof weighingSchema>;
+export type TrayWeighing = Extract<Weighing, { method: 'tray' }>;
