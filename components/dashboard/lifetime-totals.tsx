@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HighlightCard } from '@/components/ui/highlight-card';
+import { MetricTile } from '@/components/ui/metric-tile';
+import { TileGrid } from '@/components/ui/tile-grid';
+import { useFormat } from '@/context/format-context';
+import type { Totals } from '@/lib/dashboard/totals';
+import { batchesText } from '@/lib/report/wording';
+
+interface LifetimeTotalsProps {
+  totals: Totals;
+  /** How many of the batches have not ended. */
+  running: number;
+}
+
+export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactElement {
+  const format = useFormat();
+  const { profit, cost, revenue, roiPercent, eggsSet, batches } = totals;
+  const unfinished = running > 0 ? `, ${format.count(running)} still to hatch` : '';
+  return (
+    <View className="gap-3">
+      <HighlightCard
+        icon={profit < 0 ? 'trending-down' : 'trending-up'}
+        label="Lifetime profit"
+        value={format.signedMoney(profit)}
+        caption={`From ${batchesText(batches, format)}${unfinished}`}
+        className="gap-1"
+      />
+      <TileGrid className="gap-3">
+        <MetricTile label="Revenue" icon="arrow-down-left" value={format.money(revenue)} />
+        <MetricTile label="Cost" icon="arrow-up-right" tone="danger" value={format.money(cost)} />
+        <MetricTile label="Eggs set" icon="egg" tone="warning" value={format.count(eggsSet)} />
+        <MetricTile label="ROI" icon="percent" tone="info" value={format.percent(roiPercent)} />
+      </TileGrid>
+    </View>
+  );
+}
