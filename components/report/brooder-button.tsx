@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useFarm } from '@/context/farm-context';
+import type { HatchedBatch } from '@/lib/report/egg-fates';
+
+const BrooderSheet = lazy(() => import('@/components/brooders/brooder-sheet'));
+
+interface BrooderButtonProps {
+  batch: HatchedBatch;
+}
+
+export function BrooderButton({ batch }: BrooderButtonProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [moving, setMoving] = useState(false);
+  const brooderId = useFarm(
+    ({ brooders }) => brooders.find(({ batchId }) => batchId === batch.id)?.id,
+  );
+  if (!brooderId && (batch.outcome.hatched === 0 || batch.abandonedOn)) return null;
+  return (
+    <>
+      {brooderId ? (
+        <Button
+          label="Open brooder"
+          icon="chick"
+          variant="soft"
+          onPress={() => navigation.navigate('Brooder', { brooderId })}
+        />
+      ) : (
+        <Button label="Move to brooder" icon="chick" onPress={() => setMoving(true)} />
+      )}
+      <Suspense>
+        {moving && <BrooderSheet batch={batch} onClose={() => setMoving(false)} />}
+      </Suspense>
+    </>
+  );
+}
