@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/palette';
+import { useFarm } from '@/context/farm-context';
+import { useFormat } from '@/context/format-context';
+import { useToday } from '@/context/today-context';
+import { cn } from '@/lib/class-names';
+import type { ChoreKind } from '@/lib/schedule/chores';
+import type { Task } from '@/lib/today/agenda';
+import { taskWords } from '@/lib/today/task-words';
+
+const LOOKS: Record<ChoreKind, { icon: IconName; tone: Tone }> = {
+  turn: { icon: 'rotate-cw', tone: 'info' },
+  candle: { icon: 'sun', tone: 'warning' },
+  weigh: { icon: 'trending-down', tone: 'warning' },
+  lockdown: { icon: 'lock', tone: 'accent' },
+  hatch: { icon: 'chick', tone: 'primary' },
+  brooderCheck: { icon: 'thermometer', tone: 'warning' },
+};
+
+const row = 'min-h-12 flex-1 flex-row items-center gap-3 rounded-xl py-1';
+
+interface TaskRowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-checked'> {
+  task: Task;
+  /** In place of the task's own. */
+  hint?: string;
+  /** Shows what a tap on the row does. */
+  mark?: ReactNode;
+  /** A second control, beside the row. */
+  children?: ReactNode;
+}
+
+export function TaskRow({ task, hint, mark, children, ...press }: TaskRowProps): ReactElement {
+  const incubators = useFarm((farm) => farm.incubators);
+  const words = taskWords(task, { incubators, today: useToday(), format: useFormat() });
+  const content = (
+    <>
+      <IconTile size="sm" {...LOOKS[task.kind]} />
+      <View className="flex-1">
+        <Text
+          variant="label"
+          numberOfLines={2}
+          className={cn(task.done && 'text-muted-foreground')}
+        >
+          {words.title}
+        </Text>
+        <Text variant="caption">
+          {words.late && (
+            <Text variant="caption" tone="danger" className="font-bold">
+              {`${words.late} · `}
+            </Text>
+          )}
+          {hint ?? words.hint}
+        </Text>
+      </View>
+      {mark}
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      {press.onPress ? (
+        <Pressable role="button" className={cn(row, 'active:opacity-60')} {...press}>
+          {content}
+        </Pressable>
+      ) : (
+        <View className={row}>{content}</View>
+      )}
+      {children}
+    </View>
+  );
+}
