@@ -14,11 +14,11 @@ import type { Task } from '@/lib/today/agenda';
 import { taskWords } from '@/lib/today/task-words';
 
 const LOOKS: Record<ChoreKind, { icon: IconName; tone: Tone }> = {
-  turn: { icon: 'rotate-cw', tone: 'info' },
-  candle: { icon: 'sun', tone: 'warning' },
-  weigh: { icon: 'trending-down', tone: 'warning' },
+  turn: { icon: 'rotate-cw', tone: 'primary' },
+  candle: { icon: 'sun', tone: 'info' },
+  weigh: { icon: 'trending-down', tone: 'info' },
   lockdown: { icon: 'lock', tone: 'accent' },
-  hatch: { icon: 'chick', tone: 'primary' },
+  hatch: { icon: 'chick', tone: 'warning' },
   brooderCheck: { icon: 'thermometer', tone: 'warning' },
 };
 

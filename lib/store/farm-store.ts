@@ -48,7 +48,7 @@ export class FarmStore {
   async open(): Promise<void> {
     await this.inTurn(NOT_READ, () => this.load());
     void this.inTurn(NOT_READ, async () => {
-      if (this.state.getState().phase === 'ready') await this.vault.sweep();
+      if (this.ready) await this.vault.sweep();
     });
   }
 
@@ -101,9 +101,16 @@ export class FarmStore {
   /** Restores checked data in one switch. */
   replaceAll(data: FarmData, onProgress?: Progress): Promise<void> {
     return this.inTurn(NOT_SAVED, async () => {
+      // If the old farm can be read after all, it is set aside rather than lost.
+      if (!this.ready || (await this.vault.changedElsewhere())) await this.load();
+      if (this.ready) await this.vault.sweep();
       await this.vault.replace(data, this.now().toISOString(), onProgress);
       this.state.setState(this.openedState(), true);
     });
+  }
+
+  private get ready(): boolean {
+    return this.state.getState().phase === 'ready';
   }
 
   private inTurn<T>(failure: string, job: () => Promise<T>): Promise<T> {
@@ -128,9 +135,8 @@ export class FarmStore {
   }
 
   private async latestFarm(): Promise<Farm> {
-    const ready = (): boolean => this.state.getState().phase === 'ready';
-    if (ready() && (await this.vault.changedElsewhere())) await this.load();
-    if (!ready()) throw new KeeperError(NOT_READ);
+    if (this.ready && (await this.vault.changedElsewhere())) await this.load();
+    if (!this.ready) throw new KeeperError(NOT_READ);
     return this.state.getState().farm;
   }
 
