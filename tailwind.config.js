@@ -1,4 +1,4 @@
-const { platformSelect } = require('nativewind/theme');
+const path = require('node:path');
 
 // Tailwind loads this file through its own TypeScript loader.
 const { palettes } = require('./constants/palette');
@@ -10,17 +10,16 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: {
-    // To this file, because the preview is built from dev/.
-    relative: true,
-    files: ['./{app,components,context,device,dev/browser}/**/*.{ts,tsx}'],
-  },
+  // Absolute, because the preview is built from dev/.
+  content: ['app', 'components', 'context', 'device', 'dev/browser'].map((folder) =>
+    path.join(__dirname, folder, '**/*.{ts,tsx}'),
+  ),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...colors },
     extend: {
-      fontFamily: { mono: platformSelect({ ios: 'Menlo', default: 'monospace' }) },
+      fontFamily: { mono: process.env.NATIVEWIND_OS === 'ios' ? 'Menlo' : 'monospace' },
       maxWidth: { column: '640px' },
       borderRadius: { sheet: '32px' },
     },
