@@ -6,7 +6,7 @@ const shared = {
 const unit = {
   ...shared,
   displayName: 'unit',
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/zoned-environment.js',
   testMatch: ['<rootDir>/{lib,constants,dev,test/unit}/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/server/'],
   setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
@@ -34,7 +34,10 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Expo's modules import packages that npm may nest under expo. Metro looks there too.
+    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     testMatch: ['<rootDir>/{device,test/phone}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/set-up.ts'],
     setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/phone/no-styles.js',
