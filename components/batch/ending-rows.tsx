@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { notify } from '@/components/ui/toast';
+import { useFarmStore } from '@/context/farm-context';
+import { useToday } from '@/context/today-context';
+import type { CalendarDate } from '@/lib/dates/calendar';
+import { failureMessage } from '@/lib/errors';
+import { removeBatches, updateBatch } from '@/lib/farm/edits';
+import { batchTitle } from '@/lib/farm/names';
+import type { Batch } from '@/lib/records/batch';
+import { isRunning } from '@/lib/schedule/status';
+
+interface EndingRowsProps {
+  batch: Batch;
+}
+
+export function EndingRows({ batch }: EndingRowsProps): ReactElement {
+  const store = useFarmStore();
+  const today = useToday();
+  const navigation = useNavigation();
+  const [question, setQuestion] = useState<'abandon' | 'delete' | null>(null);
+  const asking = { subtitle: batchTitle(batch), onClose: () => setQuestion(null) };
+
+  function setAbandoned(abandonedOn: CalendarDate | undefined): Promise<void> {
+    return store.change((farm) => updateBatch(farm, batch.id, () => ({ abandonedOn })));
+  }
+
+  function resume(): void {
+    setAbandoned(undefined).catch((error: unknown) => notify.error(failureMessage(error)));
+  }
+
+  async function remove(): Promise<void> {
+    await store.change((farm) => removeBatches(farm, [batch.id]));
+    navigation.navigate('Tabs', undefined, { pop: true });
+    notify.success('Batch deleted');
+  }
+
+  return (
+    <>
+      <RowGroup title="End">
+        {isRunning(batch) && (
+          <ListRow
+            icon="slash"
+            tone="neutral"
+            title="Abandon batch"
+            hint="Stop early and keep its records"
+            onPress={() => setQuestion('abandon')}
+          />
+        )}
+        {batch.abandonedOn !== undefined && (
+          <ListRow
+            icon="rotate-ccw"
+            title="Resume batch"
+            hint="Undo abandoning, and be reminded again"
+            onPress={resume}
+          />
+        )}
+        <ListRow icon="trash-2" danger title="Delete batch" onPress={() => setQuestion('delete')} />
+      </RowGroup>
+      {question === 'abandon' && (
+        <ConfirmSheet
+          {...asking}
+          icon="slash"
+          title="Abandon this batch?"
+          body="Its reminders stop and it moves to Finished. Its records and costs are kept, and you can resume it later."
+          confirmLabel="Abandon"
+          onConfirm={() => setAbandoned(today)}
+        />
+      )}
+      {question === 'delete' && (
+        <ConfirmSheet
+          {...asking}
+          icon="trash-2"
+          title="Delete this batch?"
+          body="Its readings, weights, candlings, outcome, money, brooder and reminders are deleted with it. This cannot be undone."
+          confirmLabel="Delete"
+          busyLabel="Deleting…"
+          onConfirm={remove}
+        />
+      )}
+    </>
+  );
+}
