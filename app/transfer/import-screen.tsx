@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { HatchesImport } from '@/components/transfer/hatches-import';
+import { LoggerImport } from '@/components/transfer/logger-import';
+import type { RouteProps } from '@/lib/routes';
 
-export default function ImportScreen(): ReactElement {
-  return <Screen title="Import">{null}</Screen>;
+export default function ImportScreen({ route: { params } }: RouteProps<'Import'>): ReactElement {
+  return params.kind === 'logger' ? <LoggerImport batchId={params.batchId} /> : <HatchesImport />;
 }

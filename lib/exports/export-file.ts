@@ -1,0 +1,18 @@
+import { toCalendarDate } from '@/lib/dates/calendar';
+import type { ExportedFile, ExportJob, ExportKind } from '@/lib/exports/export-job';
+import { batchFileStem } from '@/lib/exports/file-names';
+import { compareText } from '@/lib/text';
+
+/** Loads the library that the file needs only now. */
+export async function exportFile(kind: ExportKind, request: ExportJob): Promise<ExportedFile> {
+  const batches = [...request.batches].sort((a, b) => compareText(a.setDate, b.setDate));
+  const [first, second] = batches;
+  const stem = `pipday-${kind}-${first && !second ? batchFileStem(first) : toCalendarDate(request.now)}`;
+  const job = { ...request, batches };
+  if (kind === 'calendar') {
+    const { calendarFile } = await import('@/lib/exports/calendar-file');
+    return calendarFile(`${stem}.ics`, job);
+  }
+  const { spreadsheetFile } = await import('@/lib/exports/spreadsheets');
+  return spreadsheetFile(kind, `${stem}.csv`, job);
+}
