@@ -8,3 +8,8 @@ export function newId(): string {
     return (mark === 'v' ? 8 + (digit % 4) : digit).toString(16);
   });
 }
+
+/** Hermes has no global `crypto`, and the calendar library draws its ids from it. */
+export function installRandomSource(): void {
+  globalThis.crypto ??= { getRandomValues } as Crypto;
+}

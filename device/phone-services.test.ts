@@ -26,3 +26,9 @@ test('five years of records fit the phone’s storage and read back whole', asyn
   expect(stored.batches).toEqual(farm.batches);
   expect(stored.logs.readings).toEqual(farm.logs.readings);
 });
+
+test('libraries find a random source on an engine that has none', () => {
+  Object.defineProperty(globalThis, 'crypto', { value: undefined, writable: true });
+  createPhoneServices();
+  expect(crypto.getRandomValues(new Uint8Array(16))).not.toEqual(new Uint8Array(16));
+});

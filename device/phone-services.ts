@@ -1,13 +1,14 @@
 import type { Services } from '@/context/services-context';
 import { DatePicker } from '@/device/date-picker';
 import { files } from '@/device/files';
-import { newId } from '@/device/ids';
+import { installRandomSource, newId } from '@/device/ids';
 import { createNotifier } from '@/device/notifier';
 import { createPrinter } from '@/device/printer';
 import { readRegion } from '@/device/region';
 import { storage } from '@/device/storage';
 
 export function createPhoneServices(): Services {
+  installRandomSource();
   const region = readRegion();
   return {
     storage,
