@@ -22,7 +22,9 @@ export function TodayCard(): ReactElement {
   const { tasks, tallyOf, error } = useAgenda();
   const [unfolded, setUnfolded] = useState(false);
   const [sheet, setSheet] = useState<TodaySheet | null>(null);
-  const shown = unfolded ? tasks : mostPressing(tasks, FOLDED_ROWS);
+  // Folding a single row away would save no room.
+  const foldable = tasks.length > FOLDED_ROWS + 1;
+  const shown = foldable && !unfolded ? mostPressing(tasks, FOLDED_ROWS) : tasks;
   const toDo = tasks.filter(({ done }) => !done).length;
   const allClear = tasks.length === 0 ? 'nothing due' : 'all done';
 
@@ -51,7 +53,7 @@ export function TodayCard(): ReactElement {
             </View>
           ))}
           <View className="flex-row flex-wrap gap-2">
-            {tasks.length > FOLDED_ROWS && (
+            {foldable && (
               <Button
                 label={unfolded ? 'Show fewer' : `Show ${tasks.length - FOLDED_ROWS} more`}
                 variant="outline"
