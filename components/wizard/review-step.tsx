@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { KeyDatesCard } from '@/components/batches/key-dates-card';
+import { BirdMark } from '@/components/birds/bird-mark';
+import { CautionList } from '@/components/birds/caution-list';
+import { TYPE_LOOKS } from '@/components/incubators/type-looks';
+import { Button } from '@/components/ui/button';
+import { FailureBanner } from '@/components/ui/failure-banner';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { TargetsCard } from '@/components/wizard/targets-card';
+import { TurningCard } from '@/components/wizard/turning-card';
+import type { DraftProps } from '@/components/wizard/use-batch-editor';
+import { type StepProps, WizardFrame } from '@/components/wizard/wizard-frame';
+import { useTask } from '@/hooks/use-task';
+import { birdCautions, typeCaution } from '@/lib/birds/cautions';
+import { weekdayDate } from '@/lib/dates/format';
+import { batchTitle, incubatorName } from '@/lib/farm/names';
+import { sharingWarnings } from '@/lib/incubators/warnings';
+import { setupText } from '@/lib/incubators/wording';
+import { counted } from '@/lib/text';
+
+interface ReviewStepProps extends StepProps, DraftProps {
+  onSaved: (batchId: string) => void;
+}
+
+export function ReviewStep({ editor, draft, onSaved, ...steps }: ReviewStepProps): ReactElement {
+  const { run, busy, error } = useTask();
+  const { farm, today } = editor.context;
+  const { bird, incubator, setDate } = draft;
+  const cautions = birdCautions(bird);
+  const save = editor.form.handleSubmit(
+    (entry) => editor.save(entry).then(onSaved),
+    // Everything that can be refused is on that step, beside its error.
+    () => steps.onStep('Eggs'),
+  );
+
+  return (
+    <WizardFrame
+      {...steps}
+      step={busy ? 'Save' : 'Review'}
+      question="Check, then save"
+      footer={
+        <>
+          <FailureBanner message={error} />
+          <Button
+            label="Save batch"
+            icon="check"
+            size="lg"
+            busy={busy}
+            busyLabel="Saving…"
+            onPress={() => void run(save)}
+          />
+        </>
+      }
+    >
+      <RowGroup>
+        <ListRow
+          leading={<BirdMark group={bird.group} size={40} />}
+          title={batchTitle(draft)}
+          hint={`${counted(draft.eggsSet, 'egg')}, set ${setDate === today ? 'today' : weekdayDate(setDate)}`}
+          onPress={() => steps.onStep('Eggs')}
+        />
+        <ListRow
+          icon={TYPE_LOOKS[incubator.type].icon}
+          tone="neutral"
+          title={incubatorName(farm.incubators, incubator.id)}
+          hint={setupText(incubator)}
+          onPress={() => steps.onStep('Incubator')}
+        />
+      </RowGroup>
+      <CautionList
+        cautions={[
+          typeCaution(bird, incubator.type),
+          ...sharingWarnings(farm, draft, today),
+          ...cautions.filter(({ tone }) => tone !== 'info'),
+        ]}
+      />
+      <TargetsCard editor={editor} draft={draft} />
+      {!incubator.autoTurn && <TurningCard editor={editor} />}
+      <KeyDatesCard title="Schedule" source={draft} />
+      <CautionList cautions={cautions.filter(({ tone }) => tone === 'info')} />
+    </WizardFrame>
+  );
+}

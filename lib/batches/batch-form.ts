@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { type BatchValues, type DraftContext, draftOf } from '@/lib/batches/draft';
+import type { CalendarDate, ClockTime } from '@/lib/dates/calendar';
+import { longDate, shortDate } from '@/lib/dates/format';
+import { updateSettings, withRecord } from '@/lib/farm/edits';
+import { optionalNameField, wholeField } from '@/lib/forms/fields';
+import { eggCountProblem } from '@/lib/hatch/counts';
+import { saveIncubator } from '@/lib/incubators/machines';
+import type { Batch } from '@/lib/records/batch';
+import type { Farm } from '@/lib/records/farm';
+import { LIMITS } from '@/lib/records/kinds';
+import { planOf } from '@/lib/schedule/plan';
+import { isRunning } from '@/lib/schedule/status';
+
+export interface BatchEntry {
+  batch: Batch;
+  /** For the incubator's other batches, when its type was changed on the way. */
+  keepTargets: boolean;
+  turningTimes: ClockTime[];
+}
+
+function dateProblem(batch: Batch, values: BatchValues, today: CalendarDate): string | null {
+  const { setDate, outcome, candlings } = batch;
+  if (values.dateIs === 'hatch' && setDate < today) {
+    const earliest = planOf({ ...batch, setDate: today }).hatchDate;
+    return `That is too soon. Eggs set today would hatch from ${shortDate(earliest)}.`;
+  }
+  if (outcome?.hatchedOn && setDate > outcome.hatchedOn) {
+    return `These eggs hatched on ${longDate(outcome.hatchedOn)}. Choose an earlier date.`;
+  }
+  if (setDate > today && (outcome || candlings.length > 0)) {
+    return `These eggs have ${outcome ? 'hatched' : 'been candled'}, so the set date cannot be in the future.`;
+  }
+  return null;
+}
+
+export function batchForm(context: DraftContext): z.ZodType<BatchEntry, BatchValues> {
+  const typed = z.object({
+    eggsSet: wholeField(context.format, LIMITS.eggs),
+    name: optionalNameField,
+    breed: optionalNameField,
+    eggSource: optionalNameField,
+  });
+  return z.custom<BatchValues>().transform((values, check) => {
+    const refuse = (path: PropertyKey[], message: string | null): void => {
+      if (message) check.addIssue({ code: 'custom', path, message });
+    };
+    for (const { path, message } of typed.safeParse(values).error?.issues ?? []) {
+      refuse(path, message);
+    }
+    const batch = draftOf(values, context);
+    if (!batch) {
+      refuse(['birdId'], 'Choose a bird and an incubator.');
+      return z.NEVER;
+    }
+    refuse(['eggsSet'], eggCountProblem(batch));
+    refuse(['date'], dateProblem(batch, values, context.today));
+    return { batch, keepTargets: values.setup.keepTargets, turningTimes: values.turningTimes };
+  });
+}
+
+/** A type or turner corrected for a running batch is corrected on its incubator too. */
+export function saveBatch(farm: Farm, { batch, keepTargets, turningTimes }: BatchEntry): Farm {
+  const { id, type, autoTurn } = batch.incubator;
+  const machine = farm.incubators.find((incubator) => incubator.id === id);
+  let saved = { ...farm, batches: withRecord(farm.batches, batch) };
+  if (machine && isRunning(batch) && (machine.type !== type || machine.autoTurn !== autoTurn)) {
+    saved = saveIncubator(saved, { ...machine, type, autoTurn }, keepTargets);
+  }
+  if (autoTurn || turningTimes.length === 0) return saved;
+  const further = [...new Set(turningTimes)].filter((time) => time !== farm.settings.reminderTime);
+  return updateSettings(saved, { turningTimes: further.sort() });
+}
