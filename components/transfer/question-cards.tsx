@@ -47,7 +47,8 @@ function inBrief(questions: readonly Question[]): string {
       ({ label, options, value }) =>
         `${label}: ${options.find((option) => option.value === value)?.label}`,
     );
-  return lines.length > MOST_LISTED ? `${lines.length} recognised` : lines.join('\n');
+  if (lines.length > MOST_LISTED) return `${lines.length} recognised`;
+  return [...lines, ...questions.flatMap(({ hint }) => hint ?? [])].join('\n');
 }
 
 /** What the file could not settle. */

@@ -110,7 +110,10 @@ function withoutPadding(row: Row): string[] {
 
 /** A spreadsheet hides split numbers when it saves such a file again, by padding the header. */
 export function refusePaddedSplitNumbers(table: Table): void {
-  const [headings, sample] = [withoutPadding(table.headings), table.sample.map(withoutPadding)];
+  const headings = withoutPadding(table.headings);
+  const sample = table.sample.map((row) =>
+    withoutPadding(row).map((cell) => cell.replace(/\.0+$/, '')),
+  );
   refuseSplitNumbers({ ...table, separator: ',', headings, sample });
 }
 

@@ -49,8 +49,8 @@ export class CsvWriter {
       rows.map((row) => row.map((cell) => this.written(cell))),
       {
         delimiter: this.mark === ',' ? ';' : ',',
-        // Some spreadsheets split at every kind of separator at once.
-        quotes: (cell: string) => /[,;\t]/.test(cell),
+        // Some spreadsheets split at every kind of separator, and some take a quoted number for text.
+        quotes: (cell: string) => /[,;\t]/.test(cell) && !/^-?\d+,\d+$/.test(cell),
       },
     );
     this.parts.push(this.encoder.encode(`${lines}\r\n`));

@@ -68,9 +68,10 @@ export class SampleReader {
       humidity: damp ? within(readMeasurement(damp), LIMITS.humidity) : null,
     };
     if (warmth === undefined || isBlank(warmth)) {
-      return sample.humidity === null
-        ? this.note('skipped', 'No temperature in the row.', number)
-        : sample;
+      if (sample.humidity === null)
+        return this.note('skipped', 'No temperature in the row.', number);
+      if (warmth !== undefined) this.note('partial', 'A humidity, but no temperature.', number);
+      return sample;
     }
     sample.tempC = this.celsius(warmth, number);
     if (sample.tempC === null) return null;
