@@ -6,6 +6,7 @@ import type { Notifier } from '@/lib/services/notifier';
 import type { Printer } from '@/lib/services/printer';
 import type { Region } from '@/lib/services/region';
 import type { KeyValueStorage } from '@/lib/services/storage';
+import type { StoriesServices } from '@/lib/services/stories';
 
 /** All that the app needs from outside itself. An entry point builds these and hands them in. */
 export interface Services {
@@ -16,6 +17,8 @@ export interface Services {
   notifier: Notifier;
   files: Files;
   printer: Printer;
+  /** Loaded on first use. Null when the build has no Stories server. */
+  loadStories: () => Promise<StoriesServices | null>;
   /** Asks for a date or a time for as long as it is mounted. */
   DatePicker: ComponentType<DateRequest>;
 }

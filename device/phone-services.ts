@@ -18,6 +18,7 @@ export function createPhoneServices(): Services {
     notifier: createNotifier(),
     files,
     printer: createPrinter(region.locale),
+    loadStories: async () => (await import('@/device/phone-stories')).phoneStories,
     DatePicker,
   };
 }

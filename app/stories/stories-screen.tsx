@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { CommunityGate } from '@/components/stories/community-gate';
+import { StoryFeed } from '@/components/stories/story-feed';
 
 export default function StoriesScreen(): ReactElement {
-  return <Screen title="Stories">{null}</Screen>;
+  return (
+    <CommunityGate title="Stories">
+      <StoryFeed />
+    </CommunityGate>
+  );
 }

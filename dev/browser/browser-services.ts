@@ -32,6 +32,8 @@ export function createBrowserServices(): Services {
     notifier,
     files: createBrowserFiles(name),
     printer,
+    loadStories: async () =>
+      (await import('../stories/browser-stories')).createBrowserStories(switches),
     DatePicker: LazyDatePicker,
   };
 }

@@ -29,15 +29,13 @@ async function storePictures(tx: Database, ownerId: string, pictures: string[]):
 }
 
 async function seed(tx: Database): Promise<void> {
-  await tx
-    .insert(users)
-    .values(
-      SAMPLE_ACCOUNTS.map(({ displayName, ...user }) => ({
-        ...user,
-        name: displayName,
-        emailVerified: true,
-      })),
-    );
+  await tx.insert(users).values(
+    SAMPLE_ACCOUNTS.map(({ displayName, ...user }) => ({
+      ...user,
+      name: displayName,
+      emailVerified: true,
+    })),
+  );
   for (const { author, hoursAgo, pictures, ...story } of SAMPLE_STORIES) {
     const photoIds = pictures ? await storePictures(tx, author.id, pictures) : [];
     const createdAt = new Date(Date.now() - hoursAgo * 3_600_000);

@@ -9,6 +9,8 @@ export const STORY_LIMITS = {
   birdName: { min: 1, max: 40 },
   displayName: { min: 2, max: 40 },
   photos: 3,
+  /** The longer side of a stored photo, in pixels. */
+  photoEdge: 1600,
   reportsToHide: 5,
   pageSize: 20,
 } as const;
@@ -38,7 +40,7 @@ const batchSummarySchema = z.object({
   hatched: z.int().min(0),
   hatchRate: z.number().min(0).max(100),
   /** Null unless the author chose to share it. */
-  roi: z.number().min(-100).max(1e15).nullable().default(null),
+  roi: z.number().min(-100).max(1e15).nullable(),
 });
 
 export const storyTextSchema = z.object({
@@ -53,6 +55,7 @@ export const storyInputSchema = storyTextSchema.extend({
     .max(STORY_LIMITS.photos, `A story can have at most ${STORY_LIMITS.photos} photos.`)
     .default([]),
   batchSummary: batchSummarySchema
+    .extend({ roi: batchSummarySchema.shape.roi.default(null) })
     .refine(
       ({ eggsSet, hatched, hatchRate }) =>
         hatched <= eggsSet && Math.abs(hatchRate - (hatched * 100) / eggsSet) < 0.1,
@@ -112,6 +115,8 @@ export const accountSchema = z.object({
   displayName: z.string(),
   moderator: z.boolean(),
 });
+
+export const tokenSchema = z.object({ access_token: z.string(), token_type: z.literal('Bearer') });
 
 export const refusalSchema = z.object({ message: z.string() });
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
+import { STORY_LIMITS } from '../../lib/stories/contract';
 import { Refusal } from '../errors';
 
 const MAX_MEGAPIXELS = 64;
-const FULL_EDGE = 1600;
 const THUMBNAIL_EDGE = 640;
 
 export interface ResizedPhoto {
@@ -30,7 +30,7 @@ function shrink(image: Buffer, edge: number): Promise<Buffer> {
 
 export async function resizePhoto(upload: Buffer): Promise<ResizedPhoto> {
   try {
-    const full = await shrink(upload, FULL_EDGE);
+    const full = await shrink(upload, STORY_LIMITS.photoEdge);
     return { full, thumbnail: await shrink(full, THUMBNAIL_EDGE) };
   } catch {
     throw new Refusal(

@@ -2,6 +2,7 @@ import formbody from '@fastify/formbody';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { tokenSchema } from '../../lib/stories/contract';
 import type { ServerContext } from '../context';
 import { exchangeSchema, redeemGrant } from './grants';
 
@@ -18,7 +19,7 @@ export const tokenRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, con
         consumes: ['application/x-www-form-urlencoded'],
         body: exchangeSchema,
         response: {
-          200: z.object({ access_token: z.string(), token_type: z.literal('Bearer') }),
+          200: tokenSchema,
           400: z.object({ error: z.enum(['invalid_request', 'invalid_grant']) }),
         },
       },
