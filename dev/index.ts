@@ -15,4 +15,9 @@ function createServices(): Services {
   }
 }
 
-registerRootComponent(createApp(createServices()));
+// A sign-in popup returns to a path of its own. Its copy of the app must not open the keeper's store.
+if (Platform.OS === 'web' && window.opener && window.location.pathname !== '/') {
+  void import('expo-web-browser').then((browser) => browser.maybeCompleteAuthSession());
+} else {
+  registerRootComponent(createApp(createServices()));
+}
