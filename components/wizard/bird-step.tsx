@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { BirdMark } from '@/components/birds/bird-mark';
+import { NoBirdFound } from '@/components/birds/no-bird-found';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { SearchBox } from '@/components/ui/search-box';
 import { Text } from '@/components/ui/text';
 import type { BatchEditor } from '@/components/wizard/use-batch-editor';
@@ -34,12 +34,7 @@ export function BirdStep({ editor, ...steps }: BirdStepProps): ReactElement {
       toolbar={<SearchBox label="Search birds" value={query} onChange={setQuery} />}
     >
       {birds.length === 0 ? (
-        <EmptyState
-          compact
-          icon="search"
-          title="No bird by that name"
-          body="Breeds such as Silkie go under their bird. For another species, add your own."
-        />
+        <NoBirdFound />
       ) : (
         <View className="-m-1 flex-row flex-wrap">
           {birds.map(({ id, name, group, incubationDays }) => (

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { KeyDatesCard } from '@/components/batches/key-dates-card';
 import { birdOption } from '@/components/birds/bird-option';
 import { CautionList } from '@/components/birds/caution-list';
-import { Button } from '@/components/ui/button';
 import { DiscardSheet } from '@/components/ui/discard-sheet';
-import { FailureBanner } from '@/components/ui/failure-banner';
+import { SaveButton } from '@/components/ui/save-button';
 import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { EggFields } from '@/components/wizard/egg-fields';
@@ -14,7 +13,6 @@ import { MachineFields } from '@/components/wizard/machine-fields';
 import { TargetsCard } from '@/components/wizard/targets-card';
 import { useBatchEditor } from '@/components/wizard/use-batch-editor';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useTask } from '@/hooks/use-task';
 import type { BatchEntry } from '@/lib/batches/batch-form';
 import { editValues } from '@/lib/batches/draft';
 import { allBirds } from '@/lib/birds/catalogue';
@@ -33,7 +31,6 @@ export function EditBatchForm({ batch }: EditBatchFormProps): ReactElement {
   const { form, draft, changed } = editor;
   const { farm, today } = editor.context;
   const guard = useDiscardGuard(changed.length > 0);
-  const { run, busy, error } = useTask();
 
   async function save(entry: BatchEntry): Promise<void> {
     await editor.save(entry);
@@ -45,18 +42,7 @@ export function EditBatchForm({ batch }: EditBatchFormProps): ReactElement {
     <Screen
       title="Edit batch"
       subtitle={batchTitle(batch)}
-      footer={
-        <>
-          <FailureBanner message={error} />
-          <Button
-            label="Save changes"
-            size="lg"
-            busy={busy}
-            busyLabel="Saving…"
-            onPress={() => void run(form.handleSubmit(save))}
-          />
-        </>
-      }
+      footer={<SaveButton label="Save changes" onSave={form.handleSubmit(save)} />}
     >
       <SelectField
         control={form.control}

@@ -4,12 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { CautionList } from '@/components/birds/caution-list';
 import { IncubatorFields } from '@/components/incubators/incubator-fields';
 import type { IncubatorEditor } from '@/components/incubators/use-incubator-form';
-import { Button } from '@/components/ui/button';
-import { FailureBanner } from '@/components/ui/failure-banner';
+import { SaveButton } from '@/components/ui/save-button';
 import { Text } from '@/components/ui/text';
 import type { BatchEditor } from '@/components/wizard/use-batch-editor';
 import { type StepProps, WizardFrame } from '@/components/wizard/wizard-frame';
-import { useTask } from '@/hooks/use-task';
 import { chosenBird } from '@/lib/batches/draft';
 import { typeCaution } from '@/lib/birds/cautions';
 import type { IncubatorEntry } from '@/lib/incubators/incubator-form';
@@ -25,7 +23,6 @@ export function FirstIncubatorStep({
   incubatorEditor: { form, save },
   ...steps
 }: FirstIncubatorStepProps): ReactElement {
-  const { run, busy, error } = useTask();
   const { type } = useWatch({ control: form.control, name: 'setup' });
   const bird = chosenBird(editor.values.birdId, editor.context);
 
@@ -39,17 +36,7 @@ export function FirstIncubatorStep({
       {...steps}
       step="Incubator"
       question="Add your incubator"
-      footer={
-        <>
-          <FailureBanner message={error} />
-          <Button
-            label="Next"
-            size="lg"
-            busy={busy}
-            onPress={() => void run(form.handleSubmit(add))}
-          />
-        </>
-      }
+      footer={<SaveButton label="Next" onSave={form.handleSubmit(add)} />}
     >
       <Text variant="muted">Describe it once, and it is ready for every batch after this one.</Text>
       <IncubatorFields control={form.control} />

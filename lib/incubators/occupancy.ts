@@ -80,3 +80,8 @@ export function peakLoad(stays: readonly Stay[], { from, to }: Span): Load {
     .filter((load) => load.from <= to)
     .reduce((peak, load) => (load.eggs > peak.eggs ? load : peak));
 }
+
+/** From today until the last of these stays ends. */
+export function daysAhead(stays: readonly Stay[], today: CalendarDate): Span {
+  return { from: today, to: stays.reduce((last, { to }) => (to > last ? to : last), today) };
+}

@@ -5,6 +5,7 @@ import { withRecord } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
 import { usesMachine } from '@/lib/incubators/machines';
 import {
+  daysAhead,
   peakLoad,
   sharedDays,
   type Span,
@@ -84,14 +85,7 @@ export function machineWarnings(
   const stays = staysIn(batches, machine.id, today);
   const own = stays.find(({ batch }) => batch === only);
   if (only && !own) return [];
-  const ahead = {
-    from: today,
-    to:
-      stays
-        .map(({ to }) => to)
-        .sort()
-        .at(-1) ?? today,
-  };
+  const ahead = daysAhead(stays, today);
   return [
     capacityWarning(machine, stays, (own && sharedDays(own, ahead)) ?? ahead),
     humidityWarning(machine, stays, today, own),
