@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
-import { cn } from '@/lib/class-names';
 
 interface DetailRowProps {
   label: string;

@@ -4,7 +4,6 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { fieldBox } from '@/components/ui/field';
 import { ScrollAreaContext } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
-import { usePalette } from '@/context/theme-context';
 import { cn } from '@/lib/class-names';
 
 interface Placed {
@@ -47,7 +46,6 @@ export function Input({
   ref,
   ...rest
 }: InputProps): ReactElement {
-  const palette = usePalette();
   const inputs = useContext(ScrollAreaContext)?.inputs;
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
@@ -84,7 +82,6 @@ export function Input({
         accessibilityHint={unit}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        placeholderTextColor={palette['muted-foreground']}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -95,7 +92,7 @@ export function Input({
         }}
         // No line height: on iOS one pushes a single line of input off centre.
         className={cn(
-          'min-h-11 min-w-0 flex-1 px-3 text-[16px] text-foreground web:outline-none',
+          'min-h-11 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none',
           mono && 'font-mono text-[18px]',
           multiline && 'max-h-56 min-h-24 py-3',
         )}

@@ -3,7 +3,6 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { usePalette } from '@/context/theme-context';
 import { cn } from '@/lib/class-names';
 
 interface SearchBoxProps {
@@ -22,7 +21,6 @@ export function SearchBox({
   onChange,
   className,
 }: SearchBoxProps): ReactElement {
-  const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -37,7 +35,6 @@ export function SearchBox({
         role="searchbox"
         aria-label={label}
         placeholder={placeholder ?? label}
-        placeholderTextColor={palette['muted-foreground']}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
@@ -45,7 +42,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 px-3 text-[16px] text-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none"
       />
       {value !== '' && <IconButton icon="x" label="Clear search" onPress={() => onChange('')} />}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as Sonner, toast } from 'sonner-native';
 
@@ -14,6 +15,8 @@ const ABOVE_TABS_AND_FOOTERS = 92;
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 const UNDOABLE = 'undoable';
+// Sonner's own animations are custom ones, which Reanimated cannot run in a browser.
+const FADE = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 export interface Notice {
   kind: 'success' | 'error';
@@ -85,6 +88,7 @@ export default function Toaster({ position }: ToasterProps): ReactElement {
     <Sonner
       position={position}
       offset={position === 'bottom-center' ? insets.bottom + ABOVE_TABS_AND_FOOTERS : undefined}
+      animation={FADE}
       visibleToasts={1}
       fullWindowOverlay={false}
       swipeToDismissDirection="left"
