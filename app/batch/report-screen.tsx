@@ -22,11 +22,7 @@ interface HatchReportProps {
 function HatchReport({ batch, farm }: HatchReportProps): ReactElement {
   const { data: report, error, retry } = useReport(batch, farm);
   return (
-    <Screen
-      title="Report"
-      subtitle={batchTitle(batch)}
-      right={report && <ExportPdfButton report={report} />}
-    >
+    <Screen title="Report" right={report && <ExportPdfButton report={report} />}>
       {report && <ReportBody report={report} />}
       {error ? (
         <ErrorState title="The report could not be made" body={error} onRetry={retry} />

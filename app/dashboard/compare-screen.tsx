@@ -78,6 +78,9 @@ export default function CompareScreen(): ReactElement {
                 onChange={setBirdId}
               />
             )}
+            <Text aria-hidden variant="overline" className="-mb-1 px-1">
+              Rank by
+            </Text>
             <Chips label="Rank by" options={YARDSTICKS} value={yardstick} onChange={setYardstick} />
           </View>
         }

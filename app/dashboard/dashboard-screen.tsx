@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useShownFarm } from '@/hooks/use-shown-farm';
-import { oldestFirst } from '@/lib/dashboard/batch-lists';
+import { oldestFirst } from '@/lib/dashboard/oldest-first';
 import { rankByProfit } from '@/lib/dashboard/ranking';
 import { totalsOf } from '@/lib/dashboard/totals';
 import { isRunning } from '@/lib/schedule/status';

@@ -3,7 +3,11 @@ import { lazy, type ReactElement, Suspense, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { useFarm } from '@/context/farm-context';
+import { useToday } from '@/context/today-context';
+import { daysBetween } from '@/lib/dates/calendar';
 import type { HatchedBatch } from '@/lib/report/egg-fates';
+import { BROODING_WEEKS } from '@/lib/schedule/chores';
+import { planOf } from '@/lib/schedule/plan';
 
 const BrooderSheet = lazy(() => import('@/components/brooders/brooder-sheet'));
 
@@ -17,6 +21,7 @@ export function BrooderButton({ batch }: BrooderButtonProps): ReactElement | nul
   const brooderId = useFarm(
     ({ brooders }) => brooders.find(({ batchId }) => batchId === batch.id)?.id,
   );
+  const grownUp = daysBetween(planOf(batch).dueDate, useToday()) > BROODING_WEEKS * 7;
   if (!brooderId && (batch.outcome.hatched === 0 || batch.abandonedOn)) return null;
   return (
     <>
@@ -28,7 +33,12 @@ export function BrooderButton({ batch }: BrooderButtonProps): ReactElement | nul
           onPress={() => navigation.navigate('Brooder', { brooderId })}
         />
       ) : (
-        <Button label="Move to brooder" icon="chick" onPress={() => setMoving(true)} />
+        <Button
+          label="Move to brooder"
+          icon="chick"
+          variant={grownUp ? 'outline' : 'primary'}
+          onPress={() => setMoving(true)}
+        />
       )}
       <Suspense>
         {moving && <BrooderSheet batch={batch} onClose={() => setMoving(false)} />}

@@ -42,7 +42,7 @@ export function DiagnosisCard({ diagnosis }: DiagnosisCardProps): ReactElement {
       {stages.map((loss) => (
         <StageLossRow key={loss.stage} loss={loss} scale={scale} />
       ))}
-      <Text variant="caption">Each mark is the top of the usual range. {bandsNote}</Text>
+      <Text variant="caption">{bandsNote} The mark on each bar is the upper end.</Text>
       {findings.map(({ title, causes, evidence }) => (
         <Card key={title} role="group" aria-label={title} className="gap-2 rounded-xl p-3">
           <Text role="heading" aria-level={3} variant="strong">

@@ -66,12 +66,12 @@ export function ReportBody({ report }: ReportBodyProps): ReactElement {
         </View>
       </View>
       <EggFatesCard fates={fates} />
+      {batch.money.length > 0 && <ProfitSteps batch={batch} />}
       <DiagnosisCard diagnosis={diagnosis} />
       {diagnosis.changes.length > 0 && <ChangesList changes={diagnosis.changes} />}
       <ConditionsCard conditions={conditions} />
-      {batch.money.length > 0 ? (
-        <ProfitSteps batch={batch} />
-      ) : (
+      <TrendCard batch={batch} trend={trend} />
+      {batch.money.length === 0 && (
         <EmptyState
           compact
           icon="layers"
@@ -80,7 +80,6 @@ export function ReportBody({ report }: ReportBodyProps): ReactElement {
           action={{ label: 'Add costs and sales', onPress: () => openBatch('money') }}
         />
       )}
-      <TrendCard batch={batch} trend={trend} />
     </>
   );
 }

@@ -15,7 +15,12 @@ import {
   STANDING_NAMES,
 } from '@/lib/report/stages';
 
-const TONES: Record<Standing, Tone> = { usual: 'primary', chance: 'neutral', high: 'danger' };
+const TONES: Record<Standing, Tone> = {
+  usual: 'primary',
+  unknown: 'neutral',
+  chance: 'neutral',
+  high: 'danger',
+};
 
 interface StageLossRowProps {
   loss: StageLoss;

@@ -27,13 +27,14 @@ export function TrendCard({
       <ChartSlot>
         <HatchRateChart
           periods={periodsOf(hatches, 'batch')}
-          overall={overall.percent}
+          overall={hatches.length > 1 ? overall.percent : null}
           markedKey={batch.id}
         />
       </ChartSlot>
       <Text variant="caption">
-        The ring is this batch, and the dashed line your average of{' '}
-        {format.percent(overall.percent)}.
+        {hatches.length > 1
+          ? `The ring is this batch, and the dashed line your ${format.percent(overall.percent)} average.`
+          : 'The line starts with your next one.'}
       </Text>
     </SectionCard>
   );

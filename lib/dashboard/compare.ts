@@ -1,6 +1,6 @@
-import { groupedBy } from '@/lib/dashboard/batch-lists';
 import { type Totals, totalsOf } from '@/lib/dashboard/totals';
 import { incubatorName } from '@/lib/farm/names';
+import { groupBy } from '@/lib/group-by';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
 import { isRunning } from '@/lib/schedule/status';
@@ -62,7 +62,7 @@ export function compareBy(
 ): ComparedGroup[] {
   const ended = records.batches.filter((batch) => !isRunning(batch));
   const better = yardstick === 'costPerChick' ? -1 : 1;
-  const scored = [...groupedBy(ended, KEYS[grouping])].map(([key, batches]) => {
+  const scored = [...groupBy(ended, KEYS[grouping])].map(([key, batches]) => {
     const totals = totalsOf(batches);
     const { value } = figureOf(totals, yardstick);
     const score = value === null ? -Infinity : better * value;

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
-import { groupedBy } from '@/lib/dashboard/batch-lists';
 import { type Totals, totalsOf } from '@/lib/dashboard/totals';
 import { toInstant } from '@/lib/dates/calendar';
 import { longDate } from '@/lib/dates/format';
+import { groupBy } from '@/lib/group-by';
 import type { Batch } from '@/lib/records/batch';
 
 const MOST_POINTS = 24;
@@ -37,8 +37,8 @@ export interface History {
 
 /** Batches come oldest first, here and below. */
 export function periodsOf(batches: readonly Batch[], grain: Grain): Period[] {
-  const needsYear = grain === 'batch' && groupedBy(batches, KEYS.year).size > 1;
-  return [...groupedBy(batches, KEYS[grain])].map(([key, group]) => ({
+  const needsYear = grain === 'batch' && groupBy(batches, KEYS.year).size > 1;
+  return [...groupBy(batches, KEYS[grain])].map(([key, group]) => ({
     key,
     label: format(toInstant(group[0].setDate), LABELS[needsYear ? 'month' : grain]),
     totals: totalsOf(group),

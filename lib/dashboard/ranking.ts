@@ -1,4 +1,4 @@
-import { oldestFirst } from '@/lib/dashboard/batch-lists';
+import { oldestFirst } from '@/lib/dashboard/oldest-first';
 import { financesOf } from '@/lib/money/finances';
 import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';

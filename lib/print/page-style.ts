@@ -9,7 +9,7 @@ export const PAGE_STYLE: Html = {
 @page { margin: 40px; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${ink.foreground}; background: ${ink.background}; overflow-wrap: break-word;
-  font: 13px/1.45 -apple-system, system-ui, Roboto, Helvetica, Arial, sans-serif; }
+  font: 13px/1.45 -apple-system, Roboto, system-ui, sans-serif; }
 header { margin-bottom: 16px; padding-bottom: 12px; text-align: center; border-bottom: 3px solid ${ink.primary}; }
 h1 { margin: 0; color: ${ink.primary}; font-size: 30px; font-weight: 900; line-height: 1.2; text-transform: uppercase; }
 header strong { display: block; font-size: 18px; }

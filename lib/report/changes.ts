@@ -68,6 +68,18 @@ const CHANGES = {
     'Be ready for a loss of heat',
     'Find out why it cooled, and keep a box and blankets at hand for a power cut.',
   ],
+  lessWater: [
+    'water',
+    'humidity',
+    'Run drier until lockdown',
+    'Use less water, to bring humidity down to {humidity}.',
+  ],
+  moreWater: [
+    'water',
+    'humidity',
+    'Run more humid until lockdown',
+    'Fill another water channel, to bring humidity up to {humidity}.',
+  ],
   drier: [
     'water',
     'humidity',
@@ -144,6 +156,7 @@ export function changeFor(name: ChangeName, batch: Batch, format: Format): Chang
   const body = template
     .replace('{temp}', format.temperature(incubation.tempC))
     .replace('{hatchTemp}', format.temperature(lockdown.tempC))
+    .replace('{humidity}', `${incubation.humidity} %`)
     .replace('{lockdown}', `${lockdown.humidity} %`)
     .replace('{step}', format.temperatureStep(0.5));
   return { topic, guideId, title, body };

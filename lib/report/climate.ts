@@ -1,11 +1,12 @@
 import { type CalendarDate, dateOf, daysBetween, shiftDate } from '@/lib/dates/calendar';
 import type { Measure } from '@/lib/logger/runs';
 import { loggerDays, loggerTotal, type MeasureSummary } from '@/lib/logger/summaries';
-import { type Flag, humidityFlag, temperatureFlag } from '@/lib/readings/bands';
+import type { Flag } from '@/lib/readings/bands';
+import { flagReadings } from '@/lib/readings/flagged';
 import type { LoggerInterval } from '@/lib/records/logger-interval';
 import type { Reading } from '@/lib/records/reading';
 import type { HatchedBatch } from '@/lib/report/egg-fates';
-import { dateOfDay, type Plan, planOf, targetsOn } from '@/lib/schedule/plan';
+import { dateOfDay, type Plan, planOf } from '@/lib/schedule/plan';
 import { sumOf } from '@/lib/units/rounding';
 import type { TemperatureUnit } from '@/lib/units/temperature';
 
@@ -45,19 +46,17 @@ function samplesOf(
   plan: Plan,
   unit: TemperatureUnit,
 ): Record<Measure, Sample[]> {
-  const samples: Record<Measure, Sample[]> = { temperature: [], humidity: [] };
-  for (const { at, tempC, humidity } of readings) {
-    const date = dateOf(at);
-    const target = targetsOn(plan, date);
-    samples.temperature.push({
-      date,
+  const flagged = flagReadings(readings, plan, unit);
+  return {
+    temperature: flagged.map(({ at, tempC, flags }) => ({
+      date: dateOf(at),
       value: tempC,
-      flag: temperatureFlag(tempC, target.tempC, unit),
-    });
-    if (humidity === undefined) continue;
-    samples.humidity.push({ date, value: humidity, flag: humidityFlag(humidity, target.humidity) });
-  }
-  return samples;
+      flag: flags.temperature,
+    })),
+    humidity: flagged.flatMap(({ at, humidity, flags }) =>
+      humidity === undefined ? [] : { date: dateOf(at), value: humidity, flag: flags.humidity },
+    ),
+  };
 }
 
 function fromReadings(samples: readonly Sample[], days: number): Held[] {

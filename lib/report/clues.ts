@@ -40,7 +40,7 @@ const DRIFT_RULES: readonly DriftRule[] = [
     ...BEFORE,
     measure: 'humidity',
     stages: LATE_DEATHS,
-    changes: { high: 'drier', low: 'damper' },
+    changes: { high: 'lessWater', low: 'moreWater' },
   },
   // Wet chicks push humidity up by themselves, so only a dry hatch is a fault.
   { ...DURING, measure: 'humidity', stages: LATE_DEATHS, changes: { low: 'lockdown' } },
@@ -61,11 +61,12 @@ const DRIFT_RULES: readonly DriftRule[] = [
 
 function driftClues({ climate, weight }: Evidence, format: Format): Clue[] {
   return DRIFT_RULES.flatMap(({ when, span, measure, stages, changes }) => {
-    // The scales measure what the eggs really lost, so they overrule the hygrometer.
-    if (weight && measure === 'humidity' && span === 'beforeLockdown') return [];
     return climate[span][measure].flatMap((held): Clue[] => {
       const drift = driftOf(held);
       if (drift === 'steady' || drift === 'unknown') return [];
+      // The scales measure what the eggs really lost, so they overrule a hygrometer that disagrees.
+      const overruled = weight && weight.advice !== (drift === 'high' ? 'lower' : 'raise');
+      if (overruled && measure === 'humidity' && span === 'beforeLockdown') return [];
       const change = changes[drift];
       const fact =
         drift === 'unsteady'
@@ -113,8 +114,12 @@ function mishapClues({ batch, climate }: Evidence, format: Format): Clue[] {
 function weightClues(evidence: Evidence, format: Format): Clue[] {
   const { weight } = evidence;
   if (!weight || weight.advice === 'hold') return [];
-  const change = weight.advice === 'lower' ? 'drier' : 'damper';
-  return [{ stages: LATE_DEATHS, change, text: `${weightText(evidence, weight, format)}.` }];
+  const tooWet = weight.advice === 'lower';
+  const effect = tooWet
+    ? 'That leaves a chick too little air to hatch on.'
+    : 'That can dry a chick out.';
+  const text = `${weightText(evidence, weight, format)}. ${effect}`;
+  return [{ stages: LATE_DEATHS, change: tooWet ? 'drier' : 'damper', text }];
 }
 
 function timingClues({ batch }: Evidence): Clue[] {
@@ -137,9 +142,9 @@ function machineClues({ batch }: Evidence): Clue[] {
 const SAYS_WARM: readonly ChangeName[] = ['cooler', 'readsLow'];
 const SAYS_COOL: readonly ChangeName[] = ['warmer', 'readsHigh'];
 
-/** The strongest come first. */
+/** Those that call for the plainest change come first. */
 export function cluesIn(evidence: Evidence, format: Format): Clue[] {
-  const finders = [machineClues, weightClues, driftClues, mishapClues, timingClues];
+  const finders = [machineClues, driftClues, weightClues, mishapClues, timingClues];
   const clues = finders.flatMap((find) => find(evidence, format));
   const says = (names: readonly ChangeName[]): boolean =>
     clues.some(({ change }) => names.includes(change));

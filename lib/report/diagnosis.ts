@@ -76,6 +76,7 @@ function gapsIn(
   const { clear, hatched, unaccounted } = fateCounts(batch);
   const fertileLost = batch.eggsSet - clear - hatched;
   const mostlyUnknown = unaccounted > 0 && unaccounted >= fertileLost / 3;
+  const incubationInDoubt = fertileLost > (batch.eggsSet - clear) / 5;
   const gaps: Gap[] = [];
   if (grade === 'poor' && findings.length === 0 && !mostlyUnknown) {
     gaps.push({
@@ -95,7 +96,7 @@ function gapsIn(
   }
   if (
     grade !== 'good' &&
-    fertileLost > 0 &&
+    incubationInDoubt &&
     !climate.term.temperature.some(({ telling }) => telling)
   ) {
     gaps.push({

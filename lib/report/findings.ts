@@ -32,7 +32,7 @@ const STAGE_WORDS: Record<LossStage, [happened: string, causes: string]> = {
   ],
   pipped: [
     'chicks pipped but did not get out',
-    'Usually down to dry or stale air during the hatch, an opened lid or the wrong temperature.',
+    'Usually down to dry or stale air during the hatch, an opened lid, or the wrong temperature or humidity earlier on.',
   ],
 };
 

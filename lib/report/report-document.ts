@@ -49,7 +49,7 @@ function moneySection({ batch }: BatchReport, format: Format): Html {
     { label: 'Cost', value: format.money(cost) },
     { label: 'Revenue', value: format.money(revenue) },
     { label: 'Profit', value: format.signedMoney(profit) },
-    { label: 'Cost a chick', value: format.money(costPerChick) },
+    { label: 'Cost per chick', value: format.money(costPerChick) },
     { label: 'ROI', value: format.percent(roiPercent) },
   ]);
   return section('Money', figures, html`<p class="quiet">Costs: ${costs.join(' · ')}</p>`);

@@ -15,11 +15,15 @@ const USUAL: [LossStage, Band][] = [
 // Half of the eggs set is a good ratite hatch, so only a stage that takes a quarter stands out.
 const RATITE_BAND: Band = [0, 25];
 
-/** `chance` is over the band, but by no more than luck would explain with this many eggs. */
-export type Standing = 'usual' | 'chance' | 'high';
+/**
+ * `chance` is over the band, but by no more than luck would explain with this many eggs.
+ * `unknown` is within it, but would be high if the eggs unaccounted for belonged here.
+ */
+export type Standing = 'usual' | 'unknown' | 'chance' | 'high';
 
 export const STANDING_NAMES: Record<Standing, string> = {
   usual: 'Fine',
+  unknown: 'Can’t tell',
   chance: 'May be chance',
   high: 'High',
 };
@@ -35,10 +39,13 @@ export interface StageLoss {
   excess: number;
 }
 
-function standingOf({ part, whole }: Rate, share: number, excess: number): Standing {
-  if (excess <= 0) return 'usual';
-  const twoStandardErrors = 2 * Math.sqrt(whole * share * (1 - share));
-  return part >= 2 && excess > twoStandardErrors ? 'high' : 'chance';
+function standingOf({ part, whole }: Rate, limitPercent: number, unaccounted: number): Standing {
+  const expected = (whole * limitPercent) / 100;
+  const twoStandardErrors = 2 * Math.sqrt(expected * (1 - limitPercent / 100));
+  const standsOut = (eggs: number): boolean => eggs >= 2 && eggs > expected + twoStandardErrors;
+  if (standsOut(part)) return 'high';
+  if (part > expected) return 'chance';
+  return standsOut(part + unaccounted) ? 'unknown' : 'usual';
 }
 
 export function stageLosses(batch: HatchedBatch): StageLoss[] {
@@ -49,7 +56,7 @@ export function stageLosses(batch: HatchedBatch): StageLoss[] {
     const usual = batch.bird.group === 'ratite' ? RATITE_BAND : band;
     const limit = usual[1];
     const excess = lost.part - (lost.whole * limit) / 100;
-    const standing = standingOf(lost, limit / 100, excess);
+    const standing = standingOf(lost, limit, counts.unaccounted);
     return { stage, name: FATE_NAMES[stage], lost, basis, usual, standing, excess };
   }).filter(({ lost }) => lost.whole > 0);
 }

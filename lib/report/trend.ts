@@ -1,4 +1,4 @@
-import { oldestFirst } from '@/lib/dashboard/batch-lists';
+import { oldestFirst } from '@/lib/dashboard/oldest-first';
 import { totalsOf } from '@/lib/dashboard/totals';
 import type { Rate } from '@/lib/hatch/rates';
 import type { Batch } from '@/lib/records/batch';

@@ -27,12 +27,14 @@ export function verdictOn(
   const ratite = batch.bird.group === 'ratite';
   const percent = (ratite ? ofSet : ofFertile).percent ?? 0;
   const high = stages.filter(({ standing }) => standing === 'high');
-  const result = ratite
-    ? `${fractionText(ofSet, format)} hatched.`
-    : `${fractionText(ofFertile, format)} fertile ${ofFertile.whole === 1 ? 'egg' : 'eggs'} hatched.`;
+  // With no clears counted, the eggs may simply never have been checked for fertility.
+  const result =
+    ratite || batch.outcome.clear === 0
+      ? `${fractionText(ofSet, format)} hatched.`
+      : `${fractionText(ofFertile, format)} fertile ${ofFertile.whole === 1 ? 'egg' : 'eggs'} hatched.`;
   const usual = ratite
     ? 'For ratites, half of the eggs set is a good result.'
-    : 'In a home incubator, 70 to 85 % is usual.';
+    : 'In a home incubator, 70 to 85 % of fertile eggs is usual.';
 
   if (!ratite && percent >= FAIR && high.some(({ stage }) => stage === 'clear')) {
     const body = `${result} What held this batch back was the number of clear eggs.`;
