@@ -27,8 +27,8 @@ function TargetsLine({ batch }: BatchSummaryProps): ReactElement {
   const { temperature } = useFormat();
   const { tempC, humidity } = targetsOn(planOf(batch), today);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3">
-      <Text variant="overline">Target</Text>
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Text variant="caption">Target</Text>
       <View className="flex-row items-center gap-1">
         <Icon name="thermometer" size={14} tone="primary" />
         <Text variant="label">{temperature(tempC)}</Text>

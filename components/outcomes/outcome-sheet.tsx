@@ -29,7 +29,7 @@ const COUNTS = [
   { name: 'hatched', label: 'Hatched', hint: 'Out of the shell' },
   { name: 'pipped', label: 'Pipped', hint: 'Pipped, not hatched' },
   { name: 'deadInShell', label: 'Dead in shell', hint: 'Grown, never pipped' },
-  { name: 'clear', label: 'Clear', hint: 'With those candled out' },
+  { name: 'clear', label: 'Clear', hint: 'Also those candled out' },
 ] as const;
 
 interface OutcomeSheetProps {

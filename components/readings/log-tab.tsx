@@ -3,12 +3,15 @@ import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { View } from 'react-native';
 
 import { AwaitedLogs } from '@/components/batch/awaited-logs';
-import { LogOverview } from '@/components/readings/log-overview';
+import { ConditionsCard } from '@/components/readings/conditions-card';
+import { LogButtons } from '@/components/readings/log-buttons';
 import { ReadingRow } from '@/components/readings/reading-row';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Chips } from '@/components/ui/chips';
+import type { Option } from '@/components/ui/option';
 import { Text } from '@/components/ui/text';
-import { useFarmStore } from '@/context/farm-context';
+import { WeightsCard } from '@/components/weighings/weights-card';
 import { useFormat } from '@/context/format-context';
+import { useToday } from '@/context/today-context';
 import { useLog } from '@/hooks/use-logs';
 import { flagReadings } from '@/lib/readings/flagged';
 import { logLines } from '@/lib/readings/log-lines';
@@ -20,10 +23,14 @@ import { planOf } from '@/lib/schedule/plan';
 const ReadingSheet = lazy(() => import('@/components/readings/reading-sheet'));
 const WeighingSheet = lazy(() => import('@/components/weighings/weighing-sheet'));
 
-type OpenSheet =
-  | { kind: 'reading'; reading: Reading }
-  | { kind: 'weighing'; weighing?: Weighing }
-  | { kind: 'removeLogger' };
+type LogView = 'readings' | 'weights';
+
+const VIEWS: Option<LogView>[] = [
+  { value: 'readings', label: 'Readings', icon: 'thermometer' },
+  { value: 'weights', label: 'Egg weights', icon: 'egg' },
+];
+
+type OpenSheet = { kind: 'reading'; reading: Reading } | { kind: 'weighing'; weighing?: Weighing };
 
 interface LogTabProps {
   batch: Batch;
@@ -31,8 +38,9 @@ interface LogTabProps {
 
 export default function LogTab({ batch }: LogTabProps): ReactElement {
   const { unit } = useFormat();
-  const store = useFarmStore();
+  const today = useToday();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [picked, setPicked] = useState<LogView>('readings');
   const readings = useLog('readings', batch.id);
   const weighings = useLog('weighings', batch.id);
   const intervals = useLog('intervals', batch.id);
@@ -41,22 +49,44 @@ export default function LogTab({ batch }: LogTabProps): ReactElement {
   }
   const plan = planOf(batch);
   const flagged = flagReadings(readings.data, plan, unit);
+  // Those who never weigh see no more of it than one button.
+  const weighs =
+    weighings.data.length > 0 || (plan.weighingDays.length > 0 && today >= plan.setDate);
+  const view = weighs ? picked : 'readings';
+  function weigh(weighing?: Weighing): void {
+    setPicked('weights');
+    setSheet({ kind: 'weighing', weighing });
+  }
   const close = (): void => setSheet(null);
   return (
     <>
       <FlashList
-        data={logLines(flagged, batch.setDate)}
+        data={view === 'readings' ? logLines(flagged, batch.setDate) : []}
         keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
         getItemType={(line) => typeof line}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <LogOverview
-            batch={batch}
-            conditions={{ plan, readings: flagged, intervals: intervals.data }}
-            weighings={weighings.data}
-            onWeigh={(weighing) => setSheet({ kind: 'weighing', weighing })}
-            onRemoveLogger={() => setSheet({ kind: 'removeLogger' })}
-          />
+          <View className="gap-3 px-4 pt-3">
+            {weighs && (
+              <Chips wrap label="Show" options={VIEWS} value={view} onChange={setPicked} />
+            )}
+            {view === 'weights' ? (
+              <WeightsCard batch={batch} weighings={weighings.data} onWeigh={weigh} />
+            ) : (
+              <>
+                <ConditionsCard
+                  conditions={{ plan, readings: flagged, intervals: intervals.data }}
+                />
+                {today >= plan.setDate && (
+                  <LogButtons
+                    batchId={batch.id}
+                    hasLoggerData={intervals.data.length > 0}
+                    onWeigh={weighs ? undefined : weigh}
+                  />
+                )}
+              </>
+            )}
+          </View>
         }
         ListFooterComponent={<View className="h-8" />}
         renderItem={({ item }) =>
@@ -80,16 +110,6 @@ export default function LogTab({ batch }: LogTabProps): ReactElement {
           <WeighingSheet batch={batch} weighing={sheet.weighing} onClose={close} />
         )}
       </Suspense>
-      {sheet?.kind === 'removeLogger' && (
-        <ConfirmSheet
-          icon="trash-2"
-          title="Remove logger data?"
-          body="All that was imported from logger files goes from this batch. The readings that you typed stay."
-          confirmLabel="Remove"
-          onConfirm={() => store.changeLogs('intervals', [batch.id], () => [])}
-          onClose={close}
-        />
-      )}
     </>
   );
 }

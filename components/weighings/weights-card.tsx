@@ -20,7 +20,7 @@ import { roundTo } from '@/lib/units/rounding';
 import { eggsWeighed, netGrams } from '@/lib/weighings/loss';
 import { weightOutlook } from '@/lib/weighings/outlook';
 
-export interface WeightsCardProps {
+interface WeightsCardProps {
   batch: Batch;
   weighings: readonly Weighing[];
   /** With a weighing to edit it, and without to add one. */

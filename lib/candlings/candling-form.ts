@@ -9,9 +9,9 @@ import { dateOfDay, dayOfDate } from '@/lib/schedule/plan';
 import type { Format } from '@/lib/units/format';
 import { eggsCandled } from '@/lib/candlings/candling-days';
 
-export type CandlingValues = Record<'date' | 'fertile' | 'clear' | 'earlyDead', string>;
+type CandlingValues = Record<'date' | 'fertile' | 'clear' | 'earlyDead', string>;
 
-export interface CandlingSetting {
+interface CandlingSetting {
   format: Format;
   batch: Batch;
   today: CalendarDate;

@@ -11,7 +11,7 @@ import type { Format } from '@/lib/units/format';
 /** Past this, the keeper is more likely catching up on records than watching a late hatch. */
 const LIKELY_DAYS_LATE = 7;
 
-export type OutcomeValues = Record<keyof OutcomeCounts | 'hatchedOn', string>;
+type OutcomeValues = Record<keyof OutcomeCounts | 'hatchedOn', string>;
 export type OutcomeDraft = OutcomeCounts & { hatchedOn: CalendarDate };
 
 export function outcomeCountsForm(
