@@ -92,7 +92,7 @@ export function Input({
         }}
         // No line height: on iOS one pushes a single line of input off centre.
         className={cn(
-          'min-h-11 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none',
+          'min-h-11 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none web:placeholder-shown:text-foreground',
           mono && 'font-mono text-[18px]',
           multiline && 'max-h-56 min-h-24 py-3',
         )}

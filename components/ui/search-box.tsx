@@ -42,7 +42,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 px-3 text-[16px] text-foreground placeholder:text-muted-foreground web:outline-none web:placeholder-shown:text-foreground"
       />
       {value !== '' && <IconButton icon="x" label="Clear search" onPress={() => onChange('')} />}
     </View>
