@@ -32,7 +32,7 @@ export type Routes = {
 };
 
 export interface RouteProps<Name extends keyof Routes> {
-  route: { params: Routes[Name] };
+  route: undefined extends Routes[Name] ? { params?: Routes[Name] } : { params: Routes[Name] };
 }
 
 // React Navigation's documented way to type `useNavigation` everywhere.
