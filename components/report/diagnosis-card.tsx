@@ -37,12 +37,14 @@ export function DiagnosisCard({ diagnosis }: DiagnosisCardProps): ReactElement {
   const { heading, verdict, stages, bandsNote, findings, limits } = diagnosis;
   const scale = Math.max(...stages.flatMap(({ lost, usual }) => [lost.percent ?? 0, usual[1] * 2]));
   return (
-    <SectionCard title={heading} subtitle="Losses by stage" icon="search" tone="info">
+    <SectionCard title={heading} icon="search" tone="info">
       <Callout {...LOOKS[verdict.grade]} title={verdict.title} body={verdict.body} />
       {stages.map((loss) => (
         <StageLossRow key={loss.stage} loss={loss} scale={scale} />
       ))}
-      <Text variant="caption">{bandsNote} The mark on each bar is the upper end.</Text>
+      {stages.length > 0 && (
+        <Text variant="caption">{bandsNote} The mark on each bar is the upper end.</Text>
+      )}
       {findings.map(({ title, causes, evidence }) => (
         <Card key={title} role="group" aria-label={title} className="gap-2 rounded-xl p-3">
           <Text role="heading" aria-level={3} variant="strong">

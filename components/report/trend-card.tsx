@@ -34,7 +34,7 @@ export function TrendCard({
       <Text variant="caption">
         {hatches.length > 1
           ? `The ring is this batch, and the dashed line your ${format.percent(overall.percent)} average.`
-          : 'The line starts with your next one.'}
+          : 'A trend will show after the next one.'}
       </Text>
     </SectionCard>
   );

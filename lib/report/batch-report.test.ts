@@ -114,6 +114,10 @@ describe('what went wrong', () => {
     });
   });
 
+  it('lists no losses for a perfect hatch', () => {
+    expect(diagnosis(3, { hatched: 3 })).toMatchObject({ verdict: { grade: 'good' }, stages: [] });
+  });
+
   it('ties early deaths to warm readings, in the keeper’s unit', () => {
     const found = diagnosis(24, EARLY_LOSS, { readings: daily(38.5), unit: 'F' });
     expect(found.evidence).toBe(

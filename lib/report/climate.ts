@@ -26,7 +26,7 @@ export interface Held {
 }
 
 /** For each measure, one entry for each source that recorded it. */
-export type Conditions = Record<Measure, Held[]>;
+type Conditions = Record<Measure, Held[]>;
 export type Span = 'term' | 'firstDays' | 'settled' | 'beforeLockdown' | 'lockdown';
 export type Climate = Record<Span, Conditions>;
 

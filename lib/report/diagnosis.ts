@@ -13,6 +13,7 @@ const MOST_CHANGES = 3;
 export interface Diagnosis {
   heading: string;
   verdict: Verdict;
+  /** Empty when every egg hatched. */
   stages: StageLoss[];
   /** Says how far the usual bands can be trusted for this bird. */
   bandsNote: string;
@@ -46,7 +47,12 @@ function findingsIn(
   const findings = stages
     .filter(({ standing }) => standing === 'high')
     .sort((a, b) => b.excess - a.excess)
-    .map((stage) => findingFor(stage, clues, evidence, format));
+    .map((stage) => findingFor(stage, clues, evidence, format))
+    .map((finding, index, all) =>
+      finding.evidence.join() === all[index - 1]?.evidence.join() && finding.changes.length > 0
+        ? { ...finding, evidence: ['The signs above could explain these too.'] }
+        : finding,
+    );
   if (findings.length > 0 || verdict.grade === 'good') return findings;
 
   // A fault in the records is worth knowing even when no one stage lost enough to stand out.
@@ -110,7 +116,7 @@ function gapsIn(
 /** Weighs a hatch's losses against its own records. The screen and the PDF both show this. */
 export function diagnose(evidence: Evidence, format: Format): Diagnosis {
   const { batch } = evidence;
-  const stages = stageLosses(batch);
+  const stages = batch.outcome.hatched < batch.eggsSet ? stageLosses(batch) : [];
   const verdict = verdictOn(batch, stages, format);
   const good = verdict.grade === 'good';
   const findings = findingsIn(evidence, stages, verdict, format);

@@ -72,11 +72,12 @@ function diagnosisSection({ diagnosis }: BatchReport, format: Format): Html {
     bandText(stage.usual),
     STANDING_NAMES[stage.standing],
   ]);
+  const losses = html`${printedTable(['Stage', 'Lost', 'Share', 'Usual', 'Verdict'], rows)}
+    <p class="quiet">${[bandsNote, ...limits].join(' ')}</p>`;
   const summary = section(
     heading,
-    html`<p><b>${verdict.title}.</b> ${verdict.body}</p>`,
-    printedTable(['Stage', 'Lost', 'Share', 'Usual', 'Verdict'], rows),
-    html`<p class="quiet">${[bandsNote, ...limits].join(' ')}</p>`,
+    html`<p><b>${verdict.title}.</b> ${verdict.body}</p>
+      ${rows.length > 0 && losses}`,
   );
   const found = findings.map(
     ({ title, causes, evidence }) =>
@@ -89,15 +90,16 @@ function diagnosisSection({ diagnosis }: BatchReport, format: Format): Html {
       </div>`,
   );
   const steps = changes.map(({ title, body }) => html`<li><b>${title}.</b> ${body}</li>`);
-  return html`${summary}${found}${
-    steps.length > 0 &&
-    section(
-      'Next time',
-      html`<ol>
-        ${steps}
-      </ol>`,
-    )
-  }`;
+  return html`<div class="together">${summary}${found}</div>
+    ${
+      steps.length > 0 &&
+      section(
+        'Next time',
+        html`<ol>
+          ${steps}
+        </ol>`,
+      )
+    }`;
 }
 
 function trendSection({ batch, trend }: BatchReport, format: Format): Html {

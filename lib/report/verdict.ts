@@ -36,6 +36,9 @@ export function verdictOn(
     ? 'For ratites, half of the eggs set is a good result.'
     : 'In a home incubator, 70 to 85 % of fertile eggs is usual.';
 
+  if (ofSet.part === ofSet.whole) {
+    return { grade: 'good', title: 'A perfect hatch', body: 'Every egg hatched. Well done.' };
+  }
   if (!ratite && percent >= FAIR && high.some(({ stage }) => stage === 'clear')) {
     const body = `${result} What held this batch back was the number of clear eggs.`;
     return { grade: 'fair', title: 'The fertile eggs did well', body };
