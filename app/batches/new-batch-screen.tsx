@@ -17,9 +17,9 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { blankValues, repeatValues } from '@/lib/batches/draft';
 import type { RouteProps } from '@/lib/routes';
 
-export default function NewBatchScreen({ route }: RouteProps<'NewBatch'>): ReactElement {
+export default function NewBatchScreen({ route }: Partial<RouteProps<'NewBatch'>>): ReactElement {
   const navigation = useNavigation();
-  const repeated = useBatch(route.params?.repeatOf);
+  const repeated = useBatch(route?.params?.repeatOf);
   const editor = useBatchEditor((context) =>
     repeated ? repeatValues(repeated, context) : blankValues(context),
   );

@@ -29,18 +29,20 @@ import type { RouteProps } from '@/lib/routes';
 // The preview shows only dates, which are the same in every incubator.
 const ANY_INCUBATOR = { id: 'any', type: 'forcedAir', autoTurn: false } as const;
 
-export default function BirdEditorScreen({ route }: RouteProps<'BirdEditor'>): ReactElement {
+export default function BirdEditorScreen({
+  route,
+}: Partial<RouteProps<'BirdEditor'>>): ReactElement {
   const navigation = useNavigation();
   const store = useFarmStore();
   const format = useFormat();
   const today = useToday();
   const { newId } = useServices();
   const birds = useFarm((farm) => farm.birds);
-  const original = birds.find((bird) => bird.id === route.params?.birdId);
+  const original = birds.find((bird) => bird.id === route?.params?.birdId);
   const [id] = useState(() => original?.id ?? newId());
   const form = useSchemaForm(
     birdForm(format, id, withoutRecord(birds, id)),
-    birdValues(original ?? presetOrChicken(route.params?.copyOf), format),
+    birdValues(original ?? presetOrChicken(route?.params?.copyOf), format),
   );
   const { control } = form;
   const values = useWatch({ control }) as BirdValues;

@@ -4,7 +4,7 @@ import type { EventKind } from '@/lib/batches/next-event';
 
 export const EVENT_LOOKS: Record<EventKind, { icon: IconName; tone: Tone }> = {
   set: { icon: 'egg', tone: 'primary' },
-  candle: { icon: 'eye', tone: 'info' },
+  candle: { icon: 'sun', tone: 'info' },
   weigh: { icon: 'trending-down', tone: 'info' },
   lockdown: { icon: 'lock', tone: 'accent' },
   hatch: { icon: 'chick', tone: 'warning' },

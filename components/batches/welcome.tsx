@@ -25,8 +25,7 @@ export function Welcome({ onStartBatch, onStartBrooder }: WelcomeProps): ReactEl
             No batches yet
           </Text>
           <Text className="text-center text-muted-foreground">
-            Choose a bird and Pipday plans every day to the hatch, with reminders to turn, candle
-            and lock down.
+            Choose a bird. Pipday plans each day to the hatch, and reminds you what is due.
           </Text>
         </View>
         <Button
@@ -42,21 +41,21 @@ export function Welcome({ onStartBatch, onStartBrooder }: WelcomeProps): ReactEl
           icon="book-open"
           tone="info"
           title="New to hatching?"
-          hint="Begin with choosing good eggs"
+          hint="Begin with good eggs"
           onPress={() => navigation.navigate('Guide', { guideId: 'choosing-eggs' })}
         />
         <ListRow
           icon="chick"
           tone="warning"
           title="Bought chicks?"
-          hint="Plan their weeks in the brooder"
+          hint="Plan their first six weeks"
           onPress={onStartBrooder}
         />
         <ListRow
           icon="download"
           tone="accent"
           title="Changed phones?"
-          hint="Bring your records with you"
+          hint="Bring your records over"
           onPress={() => navigation.navigate('Backup')}
         />
       </RowGroup>

@@ -61,7 +61,7 @@ export function WizardFrame({
         <>
           <View aria-hidden className="flex-row gap-1.5">
             {STEPS.map((name, index) => (
-              <View key={name} className="min-w-[14%] grow gap-1">
+              <View key={name} className="flex-1 gap-1">
                 <View
                   className={cn(
                     'h-1.5 rounded-full',
@@ -72,7 +72,7 @@ export function WizardFrame({
                   variant="caption"
                   tone={index === reached ? 'primary' : undefined}
                   maxFontSizeMultiplier={1.2}
-                  className="font-bold"
+                  className="-mx-2 text-center font-bold"
                 >
                   {name}
                 </Text>

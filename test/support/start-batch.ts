@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { field } from './batch-screen';
 import { pickDate } from './pick-date';
 
 interface NewIncubator {
@@ -22,8 +23,9 @@ interface NewBatch {
 
 const startingWith = (words: string) => new RegExp(`^${words}`);
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const type = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+const type = (page: Page, name: string, text: string) => field(page, name).fill(text);
+
+export const tap = (page: Page, name: string) => button(page, name).click();
 
 export async function fillIncubator(page: Page, incubator: NewIncubator) {
   await type(page, 'Incubator name', incubator.name ?? 'Barn');
@@ -43,16 +45,16 @@ async function chooseIncubator(page: Page, incubator: NewBatch['incubator']) {
   } else if (await page.getByText('Add your incubator').isVisible()) {
     await fillIncubator(page, incubator ?? {});
   } else if (incubator) {
-    await button(page, 'Add incubator').click();
+    await tap(page, 'Add incubator');
     await fillIncubator(page, incubator);
-    await button(page, 'Save incubator').click();
+    await tap(page, 'Save incubator');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 }
 
 /** From the Batches list to the wizard's review step. By default, 24 chicken eggs set today. */
 export async function reviewBatch(page: Page, batch: NewBatch = {}) {
-  await button(page, 'Start batch').click();
+  await tap(page, 'Start batch');
   await page
     .getByRole('button', { name: startingWith(`${batch.bird ?? 'Chicken'} \\d+ days`) })
     .click();
@@ -64,18 +66,18 @@ export async function reviewBatch(page: Page, batch: NewBatch = {}) {
       .getByRole('radio', { name: startingWith(batch.hatcher) })
       .click();
   }
-  await button(page, 'Next').click();
+  await tap(page, 'Next');
   await type(page, 'Eggs set', String(batch.eggs ?? 24));
   if (batch.setDate) await pickDate(page, 'Set date', batch.setDate);
   if (batch.breed) await type(page, 'Breed', batch.breed);
   if (batch.eggSource) await type(page, 'Egg source', batch.eggSource);
   if (batch.name) await type(page, 'Batch name', batch.name);
-  await button(page, 'Next').click();
+  await tap(page, 'Next');
   await expect(button(page, 'Save batch')).toBeVisible();
 }
 
 export async function saveReviewedBatch(page: Page) {
-  await button(page, 'Save batch').click();
+  await tap(page, 'Save batch');
   await expect(page.getByRole('heading', { name: 'New batch' })).toBeHidden();
 }
 
