@@ -36,7 +36,7 @@ export function ImportPreviewStep({
   const unanswered = questions.filter(({ value }) => value === undefined).map(({ id }) => id);
   const open = new Set([...asked, ...unanswered]);
   const settled = unanswered.length === 0;
-  const { preview, share = 0, error } = useImportPreview(importer, answers, settled);
+  const { preview, shown, share = 0, error } = useImportPreview(importer, answers, settled);
   const reading = settled && !preview && !error;
 
   function answer(id: string, value: string): void {
@@ -73,8 +73,8 @@ export function ImportPreviewStep({
       }
     >
       <OpenQuestions questions={questions.filter(({ id }) => open.has(id))} onAnswer={answer} />
-      {preview && <RowTally preview={preview} takenLabel="To import" />}
-      {preview && <FileContentsCard preview={preview} />}
+      {shown && <RowTally preview={shown} takenLabel="To import" />}
+      {shown && <FileContentsCard preview={shown} />}
       <SettledQuestions questions={questions.filter(({ id }) => !open.has(id))} onAnswer={answer} />
     </Screen>
   );

@@ -10,31 +10,34 @@ interface PreviewState {
   error?: string;
 }
 
-/** Reads the file afresh whenever the answers change, and drops a reading that they outdate. */
+/**
+ * Reads the file afresh whenever the answers change, and drops a reading that they outdate. `shown`
+ * is the last preview to finish, which holds the screen still until the next is ready.
+ */
 export function useImportPreview(
   importer: Importer,
   answers: Answers,
   settled: boolean,
-): PreviewState {
+): PreviewState & { shown?: Preview } {
   const [latest, setLatest] = useState<PreviewState & { answers: Answers }>();
+  const [finished, setFinished] = useState<Preview>();
 
   useEffect(() => {
     if (!settled) return;
     const job = new AbortController();
     const show = (state: PreviewState): void => {
-      if (!job.signal.aborted) setLatest({ ...state, answers });
+      if (job.signal.aborted) return;
+      setLatest({ ...state, answers });
+      if (state.share === undefined) setFinished(state.preview);
     };
-    importer
-      .preview(
-        answers,
-        paced((share) => show({ share }), job.signal),
-      )
-      .then(
-        (preview) => show({ preview }),
-        (failure: unknown) => show({ error: failureMessage(failure) }),
-      );
+    const onProgress = paced((share) => show({ share }), job.signal);
+    importer.preview(answers, onProgress).then(
+      (preview) => show({ preview }),
+      (failure: unknown) => show({ error: failureMessage(failure) }),
+    );
     return () => job.abort();
   }, [importer, answers, settled]);
 
-  return latest?.answers === answers ? latest : {};
+  if (!settled) return {};
+  return { ...(latest?.answers === answers && latest), shown: finished };
 }

@@ -1,12 +1,13 @@
 import { type DecimalMark, parseWithMark } from '@/lib/units/number-text';
 
 const LONGEST = 40;
-const PLAIN = /^-?\d+(?:[.,]\d+)?(?:e[+-]?\d{1,2})?$/i;
+const PLAIN = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d{1,2})?$/i;
 const CURRENCY = '[A-Z]{0,2}[$£€¥₹₦₱৳₺₽₩]|[A-Z]{3}|R|(?:Rs|kr|Tk|KSh|Ksh|Fr)\\.?|zł|Kč';
 const BEFORE = new RegExp(`^([-−]?)(?:${CURRENCY})`);
-const AFTER = new RegExp(`(?:${CURRENCY}|% ?(?:RH|rh|rH)?|[°\\ufffd]? ?[CF]|°|eggs?|chicks?)$`);
+const AFTER = new RegExp(`(?:${CURRENCY}|eggs?|chicks?)$`);
+const MEASURED_IN = / ?(?:% ?(?:rh)?|[°\ufffd]? ?[cf]|°)$/i;
 
-/** The figure alone, without a currency or unit beside it. Accountants' brackets are a minus. */
+/** The figure alone, without a currency beside it. Accountants' brackets are a minus. */
 function bare(cell: string): string {
   if (cell.length > LONGEST) return '';
   const text = cell
@@ -27,7 +28,12 @@ function withMark(figure: string, mark: DecimalMark): number | null {
 /** A temperature or humidity. These never reach thousands, so either mark is the decimal one. */
 export function readMeasurement(cell: string): number | null {
   if (PLAIN.test(cell)) return Number(cell.replace(',', '.'));
-  const figure = bare(cell).replace(/^\+/, '');
+  const figure = cell
+    .slice(0, LONGEST)
+    .normalize('NFKC')
+    .trim()
+    .replace(MEASURED_IN, '')
+    .replace('−', '-');
   return PLAIN.test(figure) ? Number(figure.replace(',', '.')) : null;
 }
 
@@ -38,7 +44,7 @@ export function readNumber(cell: string, mark: DecimalMark): number | null {
 }
 
 export function isNumber(cell: string): boolean {
-  return readNumber(cell, '.') !== null;
+  return (readMeasurement(cell) ?? readNumber(cell, '.')) !== null;
 }
 
 /** True of "1,250" and "1.250". */

@@ -1,13 +1,16 @@
 import { toCalendarDate } from '@/lib/dates/calendar';
 import type { ExportedFile, ExportJob, ExportKind } from '@/lib/exports/export-job';
-import { batchFileStem } from '@/lib/exports/file-names';
+import { batchTitle } from '@/lib/farm/names';
+import { fileStem } from '@/lib/print/file-name';
 import { compareText } from '@/lib/text';
 
 /** Loads the library that the file needs only now. */
 export async function exportFile(kind: ExportKind, request: ExportJob): Promise<ExportedFile> {
   const batches = [...request.batches].sort((a, b) => compareText(a.setDate, b.setDate));
   const [first, second] = batches;
-  const stem = `pipday-${kind}-${first && !second ? batchFileStem(first) : toCalendarDate(request.now)}`;
+  const subject =
+    first && !second ? [batchTitle(first), first.setDate] : [toCalendarDate(request.now)];
+  const stem = fileStem('pipday', kind, ...subject);
   const job = { ...request, batches };
   if (kind === 'calendar') {
     const { calendarFile } = await import('@/lib/exports/calendar-file');

@@ -1,6 +1,6 @@
 import { longDate, weekdayDate } from '@/lib/dates/format';
-import { batchFileStem } from '@/lib/exports/file-names';
 import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
+import { pdfFileName } from '@/lib/print/file-name';
 import { html, type Html } from '@/lib/print/html';
 import { printedPage, printedTable } from '@/lib/print/page';
 import { type DayMarker, type PlannedDay, plannedDays } from '@/lib/readings/day-table';
@@ -83,7 +83,7 @@ export function incubatorSheet(
     `Hatch expected ${hatchWindow(planOf(batch))}`,
   ];
   return {
-    fileName: `pipday-sheet-${batchFileStem(batch)}.pdf`,
+    fileName: pdfFileName('incubator sheet', batchTitle(batch), batch.setDate),
     html: printedPage({
       title: 'Incubator sheet',
       subject: batchTitle(batch),

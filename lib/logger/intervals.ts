@@ -13,13 +13,14 @@ interface Running {
 
 interface Slot {
   firstRow: number;
+  lastRow: number;
   rows: number;
   temperature: Running | null;
   humidity: Running | null;
 }
 
 /** Ten minutes of a file. `interval` is null when they hold no temperature. */
-interface Gathered extends Pick<Slot, 'firstRow' | 'rows'> {
+interface Gathered extends Pick<Slot, 'firstRow' | 'lastRow' | 'rows'> {
   interval: LoggerInterval | null;
 }
 
@@ -45,9 +46,10 @@ export class IntervalGatherer {
     const start = minutes - (minutes % INTERVAL_MINUTES);
     let slot = this.slots.get(start);
     if (!slot) {
-      slot = { firstRow: row, rows: 0, temperature: null, humidity: null };
+      slot = { firstRow: row, lastRow: row, rows: 0, temperature: null, humidity: null };
       this.slots.set(start, slot);
     }
+    slot.lastRow = row;
     slot.rows += 1;
     slot.temperature = including(slot.temperature, tempC);
     slot.humidity = including(slot.humidity, humidity);

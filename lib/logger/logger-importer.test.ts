@@ -92,7 +92,7 @@ test('every row that is left out is counted and named', async () => {
       '2027-02-28 23:59,21,40',
       '2027-03-01 00:00,37.5,140',
       '2027-03-01 00:10,-127,50',
-      '2027-03-01 00:20,ERR,50',
+      '2027-03-01 00:20,ERR 5,50',
       '2027-03-41 00:30,37.5,50',
       '2027-03-22 23:59,37.5,',
       '2027-03-23 00:00,22,40',
@@ -107,7 +107,7 @@ test('every row that is left out is counted and named', async () => {
     ['skipped', 'Rows 2–3', '27 Feb 2027, 10:00 to 28 Feb 2027, 23:59.'],
     ['partial', 'Row 4', 'Row 4 has “140”.'],
     ['refused', 'Row 5', 'Row 5 has “-127”.'],
-    ['refused', 'Row 6', 'Row 6 has “ERR”.'],
+    ['refused', 'Row 6', 'Row 6 has “ERR 5”.'],
     ['refused', 'Row 7', 'Row 7 has “2027-03-41 00:30”.'],
     ['skipped', 'Row 9', '23 Mar 2027, 00:00.'],
   ]);

@@ -110,7 +110,7 @@ async function preview(
   const kept = new Map(log.map((interval) => [interval[0], interval]));
   const fresh: LoggerInterval[] = [];
   let taken = 0;
-  for (const { interval, firstRow, rows } of gatherer.list()) {
+  for (const { interval, firstRow, lastRow, rows } of gatherer.list()) {
     if (interval && addsTo(kept.get(interval[0]), interval)) {
       fresh.push(interval);
       taken += rows;
@@ -118,7 +118,7 @@ async function preview(
       const reason = interval
         ? 'The Log already has these times, as fully or more so.'
         : 'A humidity with no temperature in the same ten minutes.';
-      notes.add('skipped', reason, firstRow, rows);
+      notes.add('skipped', reason, firstRow, lastRow, rows);
     }
   }
 

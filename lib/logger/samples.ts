@@ -109,7 +109,7 @@ export class SampleReader {
     const degrees = readMeasurement(cell);
     if (degrees === null)
       return this.note('refused', 'The temperature is not a number.', number, cell);
-    const ownUnit = /[CF℃℉]/.test(cell) && (/[F℉]/.test(cell) ? 'F' : 'C');
+    const ownUnit = /[CF℃℉]/i.test(cell) && (/[F℉]/i.test(cell) ? 'F' : 'C');
     return (
       within(toCelsius(degrees, ownUnit || this.layout.unit), LIMITS.readingTempC) ??
       this.note(

@@ -72,7 +72,6 @@ export class HatchRow {
   }
 
   private number(field: Field, otherwise: DecimalMark): number | undefined {
-    if (this.cell(field).includes('%')) this.refuse(field, 'is a percentage');
     if (isBlank(this.cell(field))) return undefined;
     return (
       readNumber(this.cell(field), this.layout.marks[field] ?? otherwise) ??
