@@ -12,7 +12,7 @@ export interface LossPoint {
   percent: number;
 }
 
-export interface EggLoss extends LossPoint {
+interface EggLoss extends LossPoint {
   number: number;
   grams: number;
 }
