@@ -18,7 +18,7 @@ interface StoryActionsProps {
 /** Edit and Delete for the author; Report and Hide this author for everyone else. */
 export function StoryActions({ story }: StoryActionsProps): ReactElement {
   const navigation = useNavigation();
-  const { session, memory } = useCommunity();
+  const { session, memory, queryClient } = useCommunity();
   const { account } = useSignedIn();
   const { lastAccountId } = useStore(memory.state);
   const showChange = useShowChange();
@@ -35,6 +35,9 @@ export function StoryActions({ story }: StoryActionsProps): ReactElement {
 
   async function report(): Promise<void> {
     await session.call((api) => api.report(story.id));
+    navigation.goBack();
+    // This report may have been the one that hides it.
+    void queryClient.invalidateQueries({ queryKey: ['lists'] });
     notify.success('Reported. Thank you.');
   }
 
