@@ -66,6 +66,20 @@ const dark: Palette = {
 
 export const palettes: Record<Scheme, Palette> = { light, dark };
 
+/** An egg over a torch in a dark room, which looks the same in either theme. */
+export const candlingColours = {
+  room: '#170d07',
+  air: '#fff6d6',
+  glow: '#ffd567',
+  amber: '#f9a12b',
+  shell: '#c9560f',
+  yolk: '#ee7410',
+  flush: '#dd3d12',
+  blood: '#a3140b',
+  embryo: '#6e0f08',
+  shadow: '#2b0604',
+};
+
 /** The red, green and blue of "#rrggbb", each from 0 to 255. */
 export function channels(hex: string): number[] {
   return [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));

@@ -1,3 +1,5 @@
+import type { GuideId } from '@/constants/guides/titles';
+
 export type BatchTab = 'table' | 'log' | 'candling' | 'money' | 'actions';
 
 export type TabRoutes = {
@@ -16,7 +18,7 @@ export type Routes = {
   Report: { batchId: string };
   Brooder: { brooderId: string };
   Compare: undefined;
-  Guide: { guideId: string };
+  Guide: { guideId: GuideId };
   Incubators: undefined;
   Incubator: { incubatorId: string };
   Birds: undefined;

@@ -1,5 +1,53 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function CandlingPictures(): ReactElement | null {
-  return null;
+import { CandledEgg } from '@/components/guides/candled-egg';
+import { Text } from '@/components/ui/text';
+import { CANDLED_EGGS, type CandledLook } from '@/constants/guides/candled-eggs';
+import type { Tone } from '@/constants/palette';
+
+const COUNT_TONES: Record<CandledLook['countAs'], Tone> = {
+  Fertile: 'primary',
+  Clear: 'neutral',
+  'Early dead': 'danger',
+};
+
+/** One small row, to compare with the egg in hand. */
+export function CandlingPictures(): ReactElement {
+  return (
+    <View className="flex-row gap-1.5">
+      {CANDLED_EGGS.map((look) => (
+        <View key={look.kind} className="flex-1">
+          <CandledEgg look={look} className="mb-1 h-24 rounded-xl" />
+          <Text
+            variant="caption"
+            tone={COUNT_TONES[look.countAs]}
+            className="text-center font-bold"
+          >
+            {look.countAs}
+          </Text>
+          <Text variant="caption" className="text-center">
+            {look.name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function CandlingGallery(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      {CANDLED_EGGS.map((look) => (
+        <View key={look.kind} className="grow basis-2/5 gap-0.5">
+          <CandledEgg look={look} className="mb-1.5 h-52" />
+          <Text variant="overline" tone={COUNT_TONES[look.countAs]}>
+            {look.countAs}
+          </Text>
+          <Text variant="strong">{look.name}</Text>
+          <Text variant="muted">{look.description}</Text>
+        </View>
+      ))}
+    </View>
+  );
 }

@@ -1,3 +1,4 @@
+import type { GuideId } from '@/constants/guides/titles';
 import type { Batch } from '@/lib/records/batch';
 import { planOf } from '@/lib/schedule/plan';
 import type { Format } from '@/lib/units/format';
@@ -7,10 +8,10 @@ export interface Change {
   topic: string;
   title: string;
   body: string;
-  guideId: string;
+  guideId: GuideId;
 }
 
-type Row = [topic: string, guideId: string, title: string, body: string];
+type Row = [topic: string, guideId: GuideId, title: string, body: string];
 
 /** Words in braces stand for the batch's own targets, in the keeper's unit. */
 const CHANGES = {

@@ -1,0 +1,30 @@
+// Apart from the articles, so that a link can name one without loading them all.
+export const GUIDE_TITLES = {
+  'choosing-eggs': 'Choosing and setting eggs',
+  'storing-eggs': 'Storing eggs',
+  'shipped-eggs': 'Eggs that came by post',
+  'incubator-types': 'Knowing your incubator',
+  'checking-instruments': 'Checking a thermometer and hygrometer',
+  temperature: 'Holding the temperature',
+  humidity: 'Getting humidity right',
+  turning: 'Turning the eggs',
+  'power-cuts': 'When the power goes off',
+  waterfowl: 'Ducks, geese and swans',
+  ratites: 'Emus, rheas and ostriches',
+  parrots: 'Parrots, finches and doves',
+  candling: 'How to candle an egg',
+  'air-cell': 'Reading the air cell',
+  'weighing-eggs': 'Weighing eggs',
+  lockdown: 'Lockdown, step by step',
+  'staggered-hatches': 'Running staggered hatches',
+  'hatch-day': 'What happens on hatch day',
+  'late-hatch': 'When the hatch is late',
+  'helping-a-chick': 'When not to help a chick',
+  'unhatched-eggs': 'Learning from unhatched eggs',
+  hygiene: 'Cleaning and hygiene',
+  'brooder-setup': 'Setting up a brooder',
+  'heat-lamp-safety': 'Heat lamp safety',
+  'first-week': 'The first week',
+};
+
+export type GuideId = keyof typeof GUIDE_TITLES;
