@@ -11,11 +11,14 @@ export function useMotion({ duration, loop = false }: Motion): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    // Without it every frame is a render, and an endless run of those starves a loading screen.
+    if (loop && !useNativeDriver) return undefined;
     const timing = Animated.timing(progress, {
       toValue: 1,
       duration,
       easing: loop ? Easing.inOut(Easing.sin) : Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver,
     });
     const animation = loop ? Animated.loop(timing) : timing;
     let mounted = true;

@@ -15,7 +15,7 @@ function RockingEgg(): ReactElement {
     outputRange: ['0deg', '-16deg', '14deg', '-8deg', '4deg', '0deg'],
   });
   return (
-    <View className="items-center">
+    <View className="items-center web:motion-safe:animate-pulse">
       <Animated.View style={{ transformOrigin: '50% 80%', transform: [{ rotate }] }}>
         <Icon name="egg" size={44} tone="primary" />
       </Animated.View>
