@@ -14,7 +14,7 @@ import { longDate } from '@/lib/dates/format';
 import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import { machineIdOn, planOf } from '@/lib/schedule/plan';
-import { hatchWindow, isRunning, statusOf } from '@/lib/schedule/status';
+import { dayCounter, isRunning, statusOf } from '@/lib/schedule/status';
 
 // A brooding batch is listed as its brooder, never as this card.
 const NONE_BROODING = new Set<string>();
@@ -31,22 +31,26 @@ export function BatchCard({ batch }: BatchCardProps): ReactElement {
   const facts = [
     batch.name && birdAndBreed(batch),
     incubatorName(incubators, running ? machineIdOn(batch, today) : batch.incubator.id),
-    running ? `Due ${hatchWindow(planOf(batch))}` : `Set ${longDate(batch.setDate)}`,
   ];
 
   return (
     <Card onPress={() => navigation.navigate('Batch', { batchId: batch.id })}>
       <View className="flex-row items-center gap-3">
         <BirdMark group={batch.bird.group} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-            <Text variant="strong" numberOfLines={2} className="max-w-full font-black">
-              {batchTitle(batch)}
-            </Text>
-            <StatusBadge status={statusOf(batch, today, NONE_BROODING)} />
-          </View>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {batchTitle(batch)}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
         </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant={running ? 'heading' : 'label'}>
+          {running ? dayCounter(planOf(batch), today) : `Set ${longDate(batch.setDate)}`}
+        </Text>
+        <StatusBadge status={statusOf(batch, today, NONE_BROODING)} />
       </View>
       {running ? <RunningFigures batch={batch} /> : <EndedFigures batch={batch} />}
     </Card>

@@ -13,7 +13,7 @@ import { nextEvent } from '@/lib/batches/next-event';
 import { eggsLeft } from '@/lib/hatch/counts';
 import type { Batch } from '@/lib/records/batch';
 import { planOf, targetsOn } from '@/lib/schedule/plan';
-import { dayCounter } from '@/lib/schedule/status';
+import { hatchWindow } from '@/lib/schedule/status';
 
 interface RunningFiguresProps {
   batch: Batch;
@@ -30,17 +30,17 @@ export function RunningFigures({ batch }: RunningFiguresProps): ReactElement {
 
   return (
     <>
-      <View className="gap-1.5">
+      <View className="-mt-1.5 gap-1.5">
+        <BatchProgress batch={batch} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="strong">{dayCounter(plan, today)}</Text>
           <View className="flex-row items-center gap-1.5">
             <Icon name={icon} size={14} tone={tone} />
             <Text variant="label" tone={tone}>
               {next.text}
             </Text>
           </View>
+          <Text variant="caption">Due {hatchWindow(plan)}</Text>
         </View>
-        <BatchProgress batch={batch} />
       </View>
       <TileGrid>
         <FigureBox

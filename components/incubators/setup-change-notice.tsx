@@ -40,7 +40,7 @@ export function SetupChangeNotice({
       tone="warning"
       title={
         lines.length > 0
-          ? `Saving changes ${counted(lines.length, 'batch', 'batches')} in ${incubator.name}`
+          ? `This will change ${counted(lines.length, 'batch', 'batches')} in ${incubator.name}`
           : 'Check that your targets suit the new type'
       }
     >

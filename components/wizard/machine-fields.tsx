@@ -66,7 +66,7 @@ export function MachineFields({ editor, draft }: DraftProps): ReactElement {
           variant="ghost"
           size="sm"
           onPress={() => setAdding(true)}
-          className="-mb-2 self-start"
+          className="-mb-3 -ml-3 -mt-1 self-start"
         />
       </Field>
       <SetupField

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { KeyDatesCard } from '@/components/batches/key-dates-card';
 import { BirdMark } from '@/components/birds/bird-mark';
 import { CautionList } from '@/components/birds/caution-list';
+import { SetupChangeNotice } from '@/components/incubators/setup-change-notice';
 import { TYPE_LOOKS } from '@/components/incubators/type-looks';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
@@ -28,6 +29,8 @@ export function ReviewStep({ editor, draft, onSaved, ...steps }: ReviewStepProps
   const { run, busy, error } = useTask();
   const { farm, today } = editor.context;
   const { bird, incubator, setDate } = draft;
+  const { setup } = editor.values;
+  const machine = farm.incubators.find(({ id }) => id === incubator.id);
   const cautions = birdCautions(bird);
   const save = editor.form.handleSubmit(
     (entry) => editor.save(entry).then(onSaved),
@@ -69,6 +72,13 @@ export function ReviewStep({ editor, draft, onSaved, ...steps }: ReviewStepProps
           onPress={() => steps.onStep('Incubator')}
         />
       </RowGroup>
+      {machine && (
+        <SetupChangeNotice
+          incubator={machine}
+          setup={setup}
+          onKeepTargets={(keepTargets) => editor.update({ setup: { ...setup, keepTargets } })}
+        />
+      )}
       <CautionList
         cautions={[
           typeCaution(bird, incubator.type),

@@ -24,7 +24,7 @@ test('the list shelves, counts and searches batches and brooders', async ({ app,
   await app.open();
 
   await expect(shelves(page)).toHaveText(['Active2', 'Brooding1', 'Finished3']);
-  await expect(button(page, 'Day 19 of 21')).toHaveText(/Sussex.*3–4 Mar.*Lockdown today.*68 %/);
+  await expect(button(page, 'Day 19 of 21')).toHaveText(/Sussex.*Lockdown today.*3–4 Mar.*68 %/);
   await expect(button(page, 'Starts in 3 days')).toContainText('Planned');
   await openTab(page, 'Finished');
   await expect(button(page, 'Winter')).toHaveText(/18 of 24.*75\.0 %.*\+£40/);

@@ -117,7 +117,7 @@ test('a batch takes five taps and the egg count, and is there after a restart', 
 
   await page.reload();
   await expect(button(page, 'Day 1 of 28')).toHaveText(
-    /Duck.*Shed · Due 28–29 Mar.*Candle in 6 days.*Eggs12/,
+    /Duck.*Shed.*Candle in 6 days.*Due 28–29 Mar.*Eggs12/,
   );
 });
 
