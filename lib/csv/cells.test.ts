@@ -70,7 +70,7 @@ describe('dates', () => {
   });
 
   test('a column of times may use a point', () => {
-    expect(splitTimeCell('8.05').time).toBe(485);
+    expect(splitTimeCell('8.05', false).time).toBe(485);
   });
 
   test.each([

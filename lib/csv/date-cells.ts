@@ -14,7 +14,8 @@ export interface DateCell {
 }
 
 const LONGEST = 64;
-const DAY_MS = DAY_MINUTES * 60_000;
+const DAY_SECONDS = DAY_MINUTES * 60;
+const DAY_MS = DAY_SECONDS * 1000;
 const YEARS = { min: 1970, max: 2099 };
 /** The serial number that spreadsheets give to 1 January 1970. */
 const SERIAL_1970 = 25_569;
@@ -61,7 +62,9 @@ function fromCounter(text: string): DateCell | null {
   if (!digits) return null;
   const value = Number(text.replace(',', '.'));
   if (digits > 5) return fromSeconds(digits === 10 ? value : value / 1000, true);
-  return value < SERIAL_1970 ? null : fromSeconds((value - SERIAL_1970) * 86_400, false);
+  if (value < SERIAL_1970) return null;
+  const cell = fromSeconds((value - SERIAL_1970) * DAY_SECONDS, false);
+  return text.length === digits ? { ...cell, time: null } : cell;
 }
 
 function minutesOfDay([, hours, minutes, half]: RegExpExecArray): number | null {
@@ -83,8 +86,16 @@ export function splitDateCell(cell: string): DateCell {
   };
 }
 
-/** A cell of a column that holds the time of day, where "10.30" is a time and not a number. */
-export function splitTimeCell(cell: string): DateCell {
+/** A spreadsheet that has lost a time's format shows it as the share of the day gone by. */
+export function isShareOfDay(cell: string): boolean {
+  return /^0([.,]\d+)?$/.test(cell.trim());
+}
+
+/** A cell of a column that holds the time of day, where "10.30" and 0.4375 are both 10:30. */
+export function splitTimeCell(cell: string, asShareOfDay: boolean): DateCell {
+  if (asShareOfDay && isShareOfDay(cell)) {
+    return { ...fromSeconds(Number(cell.replace(',', '.')) * DAY_SECONDS, false), date: '' };
+  }
   return splitDateCell(cell.replace(/^\s*(\d\d?)[.h](\d\d)(\.\d\d)?(?!\d)/, '$1:$2'));
 }
 

@@ -33,6 +33,8 @@ describe('shapes of file', () => {
     ['quoted-headings-twelve-hour.csv', {}, '51.2 %'],
     ['semicolons-and-events.txt', {}, '51.2 %'],
     ['details-units-and-totals.tsv', {}, '51.2 %'],
+    ['formats-lost.csv', {}, '51.2 %'],
+    ['date-and-time-both-in-full.csv', {}, 'no humidity'],
     ['serial-dates.csv', {}, '51.2 %'],
     ['italian-date-and-time-apart.csv', { order: 'dmy' }, '51.2 %'],
     ['no-header.csv', { temperature: '2:', humidity: '1:' }, '51.2 %'],
@@ -72,6 +74,7 @@ describe('shapes of file', () => {
   test.each([
     ['Time,Temp 1,Temp 2\n2027-03-02 08:00,21.5,37.5', ['temperature']],
     ['Time,Sensor,Temp C\n2027-03-02 08:00,Shed,21.5\n2027-03-02 08:00,Box,37.5', ['temperature']],
+    ['created_at,field1,field2\n2027-03-02 08:00,37.5,51', ['temperature', 'humidity']],
     ['Time,Temperature\n2027-03-02 08:00,55.5', ['unit']],
     ['Time,Temp (°C),Temp (°F)\n2027-03-02 08:00,37.5,99.5', []],
     ['Time,Set temp,Min temp,Avg temp,Max temp\n2027-03-02 08:00,37.5,37,37.4,38', []],

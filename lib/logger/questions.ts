@@ -1,5 +1,11 @@
 import { plainWords } from '@/lib/csv/cell-text';
-import { isWrittenDate, readDay, splitDateCell, splitTimeCell } from '@/lib/csv/date-cells';
+import {
+  isShareOfDay,
+  isWrittenDate,
+  readDay,
+  splitDateCell,
+  splitTimeCell,
+} from '@/lib/csv/date-cells';
 import { findDateOrder } from '@/lib/csv/date-order';
 import { readMeasurement } from '@/lib/csv/number-cells';
 import { cellsAt, type Column, columnsOf, type Table } from '@/lib/csv/table';
@@ -27,6 +33,11 @@ export function hasTimes(table: Table, index: number): boolean {
   return mostly(table, { index }, (cell) => splitDateCell(cell).time !== null);
 }
 
+export function holdsSharesOfDay({ sample }: Table, index: number | undefined): boolean {
+  const figures = cellsAt(sample, index).filter((cell) => /^\d/.test(cell));
+  return figures.every(isShareOfDay) && figures.some((cell) => cell.length > '0.30'.length);
+}
+
 function whenQuestions(table: Table, answers: Answers): [date: Question, time: Question] {
   const columns = columnsOf(table);
   const options = columns.map(({ index, name }) =>
@@ -38,12 +49,14 @@ function whenQuestions(table: Table, answers: Answers): [date: Question, time: Q
     named.find((column) =>
       mostly(table, column, (cell) => readDay(splitDateCell(cell).date, 'ymd') !== null),
     );
-  const isTime = ({ date, time }: { date: string; time: number | null }): boolean =>
-    date === '' && time !== null;
   const times =
-    named.find(
-      (column) => column !== dates && mostly(table, column, (cell) => isTime(splitTimeCell(cell))),
-    ) ?? columns.find((column) => mostly(table, column, (cell) => isTime(splitDateCell(cell))));
+    named.find((column) => {
+      const shares = holdsSharesOfDay(table, column.index);
+      return (
+        column !== dates &&
+        mostly(table, column, (cell) => splitTimeCell(cell, shares).time !== null)
+      );
+    }) ?? columns.find((column) => mostly(table, column, (cell) => /^\d\d?:\d\d/.test(cell)));
 
   const date = answered(
     {
@@ -76,7 +89,10 @@ function measureQuestion(table: Table, channels: readonly Channel[], measure: Me
   const options = channels.map(({ id, name, cells }) => columnOption(id, name, cells));
   const optional = measure === 'humidity';
   const unnamed = table.headings.length === 0;
-  const absent = optional && candidates.length === 0 && (!unnamed || channels.length < 2);
+  // Where the names did not give away the temperature, they may be hiding the humidity too.
+  const telling = channels.length < 2 || channels.some(({ meaning }) => meaning === 'temperature');
+  const unplugged = candidates.every(({ cells }) => !cells.some(readMeasurement));
+  const absent = optional && unplugged && telling;
   const cause = unnamed ? 'This file has no column names.' : `No ${measure} column was found.`;
   return {
     id: measure,

@@ -5,7 +5,7 @@ import type { Row } from '@/lib/csv/slices';
 import { hasSplitNumbers, isAside, type Table } from '@/lib/csv/table';
 import { ASIDE_REASON, type RowNotes, SPLIT_REASON, type Verdict } from '@/lib/import/row-notes';
 import { cellOf, type Channel } from '@/lib/logger/channels';
-import { hasTimes } from '@/lib/logger/questions';
+import { hasTimes, holdsSharesOfDay } from '@/lib/logger/questions';
 import { DAY_MINUTES } from '@/lib/logger/wall-minutes';
 import { LIMITS } from '@/lib/records/kinds';
 import { type TemperatureUnit, toCelsius } from '@/lib/units/temperature';
@@ -39,6 +39,9 @@ export class SampleReader {
   private readonly utcColumn: boolean;
   /** Some programs leave the time out when it is exactly midnight. */
   private readonly missingTime: number | null;
+  private readonly sharesOfDay: boolean;
+  /** A spreadsheet may hold 51 % as 0.51. */
+  private readonly humidityScale: number;
   // Thousands of rows in a run share their date, so it is read once.
   private lastDate: { text: string; day: number | null } = { text: '', day: null };
 
@@ -49,6 +52,10 @@ export class SampleReader {
   ) {
     const heading = table.headings[layout.time ?? layout.date] ?? '';
     this.utcColumn = /(^|[^a-z])(utc|gmt)(?![a-z]| ?[+−-]\d)/i.test(heading);
+    this.sharesOfDay = holdsSharesOfDay(table, layout.time);
+    const humidities = layout.humidity?.cells.flatMap((cell) => readMeasurement(cell) ?? []) ?? [];
+    const fractions = humidities.filter((value) => value > 0 && value <= 1);
+    this.humidityScale = fractions.length * 2 > humidities.length ? 100 : 1;
     this.missingTime = layout.time === undefined && hasTimes(table, layout.date) ? 0 : null;
   }
 
@@ -65,7 +72,7 @@ export class SampleReader {
     const sample: Sample = {
       minutes,
       tempC: null,
-      humidity: damp ? within(readMeasurement(damp), LIMITS.humidity) : null,
+      humidity: damp ? this.percent(damp) : null,
     };
     if (warmth === undefined || isBlank(warmth)) {
       if (sample.humidity === null)
@@ -97,7 +104,7 @@ export class SampleReader {
         ? this.note('skipped', ASIDE_REASON, number)
         : this.note('refused', 'The date or time cannot be read.', number, row[date]);
     }
-    const clock = time === undefined ? cell : splitTimeCell(row[time] ?? '');
+    const clock = time === undefined ? cell : splitTimeCell(row[time] ?? '', this.sharesOfDay);
     const minute = clock.time ?? this.missingTime;
     if (minute === null)
       return this.note('refused', 'No time of day can be read.', number, row[time ?? date]);
@@ -119,6 +126,10 @@ export class SampleReader {
         cell,
       )
     );
+  }
+
+  private percent(cell: string): number | null {
+    return within((readMeasurement(cell) ?? NaN) * this.humidityScale, LIMITS.humidity);
   }
 
   private note(verdict: Verdict, reason: string, number: number, cell?: string): null {
