@@ -1,6 +1,8 @@
 import { type ComponentType, createContext, useContext } from 'react';
 
+import type { Checksum } from '@/lib/services/checksum';
 import type { DateRequest } from '@/lib/services/date-picker';
+import type { OpenDrive } from '@/lib/services/drive';
 import type { Files } from '@/lib/services/files';
 import type { Notifier } from '@/lib/services/notifier';
 import type { Printer } from '@/lib/services/printer';
@@ -16,6 +18,9 @@ export interface Services {
   region: Region;
   notifier: Notifier;
   files: Files;
+  checksum: Checksum;
+  /** Null in a build that has no Google client id. */
+  drive: OpenDrive | null;
   printer: Printer;
   /** Loaded on first use. Null when the build has no Stories server. */
   loadStories: () => Promise<StoriesServices | null>;

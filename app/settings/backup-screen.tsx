@@ -1,7 +1,84 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { BackupFileSheet } from '@/components/backup/backup-file-sheet';
+import { DriveListSheet } from '@/components/backup/drive-list-sheet';
+import { DriveUploadSheet } from '@/components/backup/drive-upload-sheet';
+import { LastBackupCard } from '@/components/backup/last-backup-card';
+import { RestoreFileRow } from '@/components/backup/restore-file-row';
+import { RestoreSheet } from '@/components/backup/restore-sheet';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
+import { useFarmState } from '@/context/farm-context';
+import { useServices } from '@/context/services-context';
+import { dateAndTime } from '@/lib/backup/wording';
 
 export default function BackupScreen(): ReactElement {
-  return <Screen title="Backup">{null}</Screen>;
+  const { drive } = useServices();
+  const replacedAt = useFarmState(({ history }) => history.replacedAt);
+  const [sheet, setSheet] = useState<'file' | 'upload' | 'list' | 'goBack' | null>(null);
+  const close = (): void => setSheet(null);
+
+  return (
+    <Screen title="Backup and restore" className="gap-6">
+      <LastBackupCard />
+      <RowGroup title="Backup file" icon="file">
+        <ListRow
+          icon="archive"
+          title="Make a backup file"
+          hint="Save it to a folder, or share it"
+          onPress={() => setSheet('file')}
+        />
+        <RestoreFileRow />
+      </RowGroup>
+      {drive ? (
+        <RowGroup
+          title="Google Drive"
+          icon="cloud"
+          hint="Pipday sees only the backups that it makes, never your other files."
+        >
+          <ListRow
+            icon="upload-cloud"
+            title="Back up to Google Drive"
+            hint="Earlier backups are kept"
+            onPress={() => setSheet('upload')}
+          />
+          <ListRow
+            icon="download-cloud"
+            tone="info"
+            title="Restore from Google Drive"
+            hint="Choose a backup by its date"
+            onPress={() => setSheet('list')}
+          />
+        </RowGroup>
+      ) : (
+        <RowGroup title="Google Drive" icon="cloud">
+          <ListRow
+            icon="cloud-off"
+            tone="neutral"
+            title="Google Drive is not available"
+            hint="This version of Pipday cannot sign in to Google. You can still make a backup file and share it to Drive."
+          />
+        </RowGroup>
+      )}
+      {replacedAt ? (
+        <RowGroup title="Before your last restore" icon="clock">
+          <ListRow
+            icon="rotate-ccw"
+            tone="warning"
+            title="Go back to earlier records"
+            hint={`Replaced ${dateAndTime(replacedAt)}`}
+            onPress={() => setSheet('goBack')}
+          />
+        </RowGroup>
+      ) : null}
+
+      {sheet === 'file' && <BackupFileSheet onClose={close} />}
+      {sheet === 'upload' && drive && <DriveUploadSheet openDrive={drive} onClose={close} />}
+      {sheet === 'list' && drive && <DriveListSheet openDrive={drive} onClose={close} />}
+      {sheet === 'goBack' && replacedAt ? (
+        <RestoreSheet source={{ kind: 'replaced', replacedAt }} onClose={close} />
+      ) : null}
+    </Screen>
+  );
 }

@@ -1,9 +1,11 @@
 import './preview-controls';
 
 import type { Services } from '@/context/services-context';
+import { checksum } from '@/device/checksum';
 import { newId } from '@/device/ids';
 import { readRegion } from '@/device/region';
 
+import { createBrowserDrive } from './browser-drive';
 import { createBrowserFiles } from './browser-files';
 import { createBrowserNotifier } from './browser-notifier';
 import { createBrowserPrinter } from './browser-printer';
@@ -31,6 +33,8 @@ export function createBrowserServices(): Services {
     region: readRegion(),
     notifier,
     files: createBrowserFiles(name),
+    checksum,
+    drive: createBrowserDrive(switches),
     printer,
     loadStories: async () =>
       (await import('../stories/browser-stories')).createBrowserStories(switches),

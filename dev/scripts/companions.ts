@@ -1,3 +1,4 @@
+import { startDriveCompanion } from '../drive/google-stand-in';
 import { startStoriesCompanion } from '../stories/start-companion';
 
 /** Where the app will be opened. */
@@ -23,4 +24,7 @@ interface Companion {
 }
 
 /** What `npm run dev` starts beside the app. */
-export const companions: Companion[] = [{ name: 'Stories', start: startStoriesCompanion }];
+export const companions: Companion[] = [
+  { name: 'Stories', start: startStoriesCompanion },
+  { name: 'Google Drive stand-in', start: startDriveCompanion },
+];
