@@ -57,8 +57,8 @@ export default function RecoveryScreen(): ReactElement {
       </RowGroup>
       <Button label="Start with no records" variant="outline" onPress={() => setSheet('afresh')} />
 
-      {sheet === 'snapshot' && snapshot && (
-        <RestoreSheet source={{ kind: 'snapshot', bytes: snapshot }} onClose={close} />
+      {sheet === 'snapshot' && (
+        <RestoreSheet source={{ kind: 'snapshot', file: files.snapshot }} onClose={close} />
       )}
       {sheet === 'drive' && drive && <DriveListSheet openDrive={drive} onClose={close} />}
       {sheet === 'afresh' && <StartAfreshSheet snapshot={snapshot} onClose={close} />}

@@ -14,9 +14,11 @@ import { useServices } from '@/context/services-context';
 import { dateAndTime } from '@/lib/backup/wording';
 
 export default function BackupScreen(): ReactElement {
-  const { drive } = useServices();
+  const { drive, files } = useServices();
   const replacedAt = useFarmState(({ history }) => history.replacedAt);
-  const [sheet, setSheet] = useState<'file' | 'upload' | 'list' | 'goBack' | null>(null);
+  const [sheet, setSheet] = useState<'file' | 'upload' | 'list' | 'goBack' | 'snapshot' | null>(
+    null,
+  );
   const close = (): void => setSheet(null);
 
   return (
@@ -61,8 +63,8 @@ export default function BackupScreen(): ReactElement {
           />
         </RowGroup>
       )}
-      {replacedAt ? (
-        <RowGroup title="Before your last restore" icon="clock">
+      <RowGroup title="Kept on this phone" icon="smartphone">
+        {replacedAt ? (
           <ListRow
             icon="rotate-ccw"
             tone="warning"
@@ -70,9 +72,19 @@ export default function BackupScreen(): ReactElement {
             hint={`Replaced ${dateAndTime(replacedAt)}`}
             onPress={() => setSheet('goBack')}
           />
-        </RowGroup>
-      ) : null}
+        ) : null}
+        <ListRow
+          icon="shield"
+          tone="neutral"
+          title="Restore the automatic copy"
+          hint="For when some records will not open"
+          onPress={() => setSheet('snapshot')}
+        />
+      </RowGroup>
 
+      {sheet === 'snapshot' && (
+        <RestoreSheet source={{ kind: 'snapshot', file: files.snapshot }} onClose={close} />
+      )}
       {sheet === 'file' && <BackupFileSheet onClose={close} />}
       {sheet === 'upload' && drive && <DriveUploadSheet openDrive={drive} onClose={close} />}
       {sheet === 'list' && drive && <DriveListSheet openDrive={drive} onClose={close} />}

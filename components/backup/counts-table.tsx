@@ -39,7 +39,7 @@ export function CountsTable({ rows }: CountsTableProps): ReactElement {
             {current === null ? '—' : format.count(current)}
           </Text>
           <View className="flex-[2] flex-row items-center justify-end gap-1">
-            {fewer && <Icon name="arrow-down" size={14} tone="danger" />}
+            {fewer && <Icon name="alert-triangle" size={14} tone="danger" />}
             <Text variant="label" tone={fewer ? 'danger' : undefined}>
               {format.count(incoming)}
             </Text>

@@ -20,7 +20,7 @@ export function RestoreFileRow(): ReactElement {
         icon="folder"
         tone="info"
         title="Restore from a file"
-        hint="See what is in it before anything changes"
+        hint="See what is in it first"
         onPress={choose}
       />
       {file && <RestoreSheet source={{ kind: 'backup', file }} onClose={() => setFile(null)} />}

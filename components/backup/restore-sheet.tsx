@@ -55,7 +55,7 @@ function RestorePreview({ plan, onRestored, onClose }: RestorePreviewProps): Rea
       onClose={onClose}
     >
       {share !== null && <ProgressBar label="Restoring" value={share} />}
-      {lastChangedAt > plan.createdAt && (
+      {lastChangedAt > plan.createdAt && plan.kind !== 'replaced' && (
         <Callout
           tone="warning"
           body={`This phone has newer changes, the last on ${dateAndTime(lastChangedAt)}.`}
@@ -84,7 +84,7 @@ export function RestoreSheet({ source, ...handlers }: RestoreSheetProps): ReactE
     <JobSheet
       title="Preparing to restore"
       icon="rotate-ccw"
-      job={(begin) => planRestore(store, source, checksum, begin('Reading every record'))}
+      job={(begin) => planRestore(store, source, checksum, begin('Reading and checking'))}
       onClose={handlers.onClose}
     >
       {(plan) => <RestorePreview plan={plan} {...handlers} />}

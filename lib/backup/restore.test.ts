@@ -112,6 +112,22 @@ test('going back works after a restart, and keeps what it replaces', async () =>
   }
 });
 
+test('a store that has lost one log is mended from the automatic copy', async () => {
+  const farm = aFarm({
+    batches: [aBatch({ id: 'one' })],
+    logs: { turns: { one: ['2027-03-01T08:00'] } },
+  });
+  const storage = new MemoryStorage();
+  const store = await storeWith(farm, storage);
+  storage.values.delete([...storage.values].find(([, text]) => text.startsWith('["2027'))[0]);
+  const planFrom = (read) => planRestore(store, { kind: 'snapshot', file: { read } }, checksum);
+  await expect(planFrom(async () => null)).rejects.toThrow('not made an automatic copy');
+  const plan = await planFrom(() => archiveOf(farm));
+  expect(plan.current).toBeNull();
+  await restore(store, plan);
+  expect(await store.readAll()).toEqual(farm);
+});
+
 test('a file past the limit is refused without being read', async () => {
   const file = { size: SIZE_LIMIT + 1, bytes: jest.fn() };
   const planning = planRestore(await storeWith(aFarm()), { kind: 'backup', file }, checksum);

@@ -4,13 +4,13 @@ import { readArchive } from '@/lib/backup/read-archive';
 import { countRecords, type RecordCounts } from '@/lib/backup/record-counts';
 import { KeeperError } from '@/lib/errors';
 import type { Checksum } from '@/lib/services/checksum';
-import type { ReadableFile } from '@/lib/services/files';
+import type { ReadableFile, SnapshotFile } from '@/lib/services/files';
 import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 export type RestoreSource =
   | { kind: 'backup'; file: Pick<ReadableFile, 'size' | 'bytes'> }
-  | { kind: 'snapshot'; bytes: Uint8Array }
+  | { kind: 'snapshot'; file: SnapshotFile }
   | { kind: 'replaced'; replacedAt: string };
 
 /** Checked records, and what restoring them would replace. */
@@ -27,7 +27,11 @@ async function readSource(
   checksum: Checksum,
   onProgress: Progress,
 ): Promise<Backup> {
-  if (source.kind === 'snapshot') return readArchive(source.bytes, checksum, onProgress);
+  if (source.kind === 'snapshot') {
+    const bytes = await source.file.read();
+    if (!bytes) throw new KeeperError('Pipday has not made an automatic copy yet.');
+    return readArchive(bytes, checksum, onProgress);
+  }
   if (source.kind === 'backup') {
     refuseIfTooLarge(source.file.size);
     return readArchive(await source.file.bytes(), checksum, onProgress);
