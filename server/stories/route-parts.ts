@@ -8,7 +8,7 @@ export const params = z.object({ id: storyIdSchema });
 export const ONE_STORY = answers({ 200: storySchema });
 export const ONE_PAGE = answers({ 200: storyPageSchema });
 
-export function sendPage(reply: FastifyReply, json: string): FastifyReply {
+export function sendPage(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply
     .type('application/json; charset=utf-8')
     .header('cache-control', 'no-store')

@@ -1,4 +1,4 @@
-import { type AnyColumn, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, eq, type SQL, sql } from 'drizzle-orm';
 
 import {
   type FeedQuery,
@@ -11,11 +11,14 @@ import { stories } from '../db/story-tables';
 import { Refusal } from '../errors';
 import { photoUrl } from '../photos/photo-urls';
 import { readCursor, writeCursor } from './cursor';
+import { createSharedReads } from './shared-reads';
 
-/** Pages come as JSON text written by PostgreSQL, so the busiest route parses and copies little. */
+const NEWEST_FIRST = sql`${stories.createdAt} desc, ${stories.id} desc`;
+
+/** Pages come as JSON written by PostgreSQL, so the busiest route parses and copies little. */
 export interface StoryReader {
-  feedPage(query: FeedQuery): Promise<string>;
-  queuePage(query: QueueQuery): Promise<string>;
+  feedPage(query: FeedQuery): Promise<Buffer>;
+  queuePage(query: QueueQuery): Promise<Buffer>;
   /** Hidden or not. Refuses when there is none. */
   story(id: string): Promise<Story>;
 }
@@ -45,26 +48,27 @@ function storyJson(publicUrl: string): SQL<string> {
   ) story)`;
 }
 
+/** A row beyond the page's size only shows that there is another page. */
+function pageJson(rows: { json: string }[]): Buffer {
+  const shown = rows.slice(0, STORY_LIMITS.pageSize).map((row) => row.json);
+  const last = rows.length > shown.length && shown.at(-1);
+  const nextCursor = last ? writeCursor(JSON.parse(last) as Story) : null;
+  return Buffer.from(`{"stories":[${shown.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+}
+
 export function createStoryReader(db: Database, publicUrl: string): StoryReader {
-  const { pageSize } = STORY_LIMITS;
   const json = storyJson(publicUrl);
   const position = sql`(${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')})`;
 
-  function pages(name: string, filter: SQL): (query: FeedQuery) => Promise<string> {
-    const statement = db
-      .select({ json })
-      .from(stories)
-      .where(sql`${filter} and (${stories.createdAt}, ${stories.id}) < ${position}`)
-      .orderBy(desc(stories.createdAt), desc(stories.id))
-      .limit(pageSize + 1)
-      .prepare(name);
-    return async ({ bird, cursor }) => {
-      const rows = await statement.execute({ bird, ...readCursor(cursor) });
-      const shown = rows.slice(0, pageSize).map((row) => row.json);
-      const last = rows.length > pageSize && shown.at(-1);
-      const nextCursor = last ? writeCursor(JSON.parse(last) as Story) : null;
-      return `{"stories":[${shown.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-    };
+  function pages(name: string, filter: SQL): (query: FeedQuery) => Promise<Buffer> {
+    // With the limit as a parameter, PostgreSQL would plan the statement afresh at every call.
+    const page = sql`(select * from ${stories}
+      where ${filter} and (${stories.createdAt}, ${stories.id}) < ${position}
+      order by ${NEWEST_FIRST} limit ${sql.raw(String(STORY_LIMITS.pageSize + 1))}) ${stories}`;
+    const statement = db.select({ json }).from(page).orderBy(NEWEST_FIRST).prepare(name);
+    const share = createSharedReads<Buffer>();
+    return ({ bird, cursor }) =>
+      share(JSON.stringify([bird, cursor]), async () => pageJson(await statement.execute({ bird, ...readCursor(cursor) })));
   }
 
   const everyBird = pages('feed', sql`not ${stories.hidden}`);
