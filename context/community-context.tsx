@@ -17,7 +17,11 @@ export interface Community extends Pick<StoriesServices, 'pickPhotos' | 'photoSh
   drafts: Drafts;
 }
 
-async function createCommunity({ loadStories, storage }: Services): Promise<Community | null> {
+async function createCommunity({
+  loadStories,
+  storage,
+  newId,
+}: Services): Promise<Community | null> {
   const [services, memory] = await Promise.all([loadStories(), openReaderMemory(storage)]);
   if (!services) return null;
 
@@ -35,7 +39,7 @@ async function createCommunity({ loadStories, storage }: Services): Promise<Comm
   session.state.subscribe(({ account }) => account && memory.noteAccount(account.id));
 
   const { pickPhotos, photoShelf } = services;
-  const drafts = createDrafts(storage, photoShelf);
+  const drafts = createDrafts(storage, photoShelf, newId);
   return { queryClient, session, memory, drafts, pickPhotos, photoShelf };
 }
 

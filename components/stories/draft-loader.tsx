@@ -6,7 +6,6 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Loader } from '@/components/ui/loader';
 import { Screen } from '@/components/ui/screen';
 import { useCommunity } from '@/context/community-context';
-import { useServices } from '@/context/services-context';
 import type { Batch } from '@/lib/records/batch';
 import type { Story } from '@/lib/stories/contract';
 import { batchAttachment, blankDraft, draftOfStory } from '@/lib/stories/draft';
@@ -22,12 +21,11 @@ interface DraftLoaderProps {
 /** Opens the editor on the draft that is waiting, if there is one. A failed read never starts a blank one over it. */
 export function DraftLoader({ title, story, batch }: DraftLoaderProps): ReactElement {
   const { drafts } = useCommunity();
-  const { newId } = useServices();
   const { data, isError, refetch } = useQuery({
     queryKey: ['draft', useId()],
     async queryFn() {
-      const found = await drafts.find(story?.id);
-      const draft = found ?? (story ? draftOfStory(story) : blankDraft(newId()));
+      const found = await drafts.find(story?.id ?? null);
+      const draft = found ?? (story ? draftOfStory(story) : blankDraft());
       return {
         draft: { ...draft, ...(batch && batchAttachment(batch)) },
         restored: found !== null,

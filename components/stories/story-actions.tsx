@@ -10,6 +10,7 @@ import { notify } from '@/components/ui/toast';
 import { useCommunity, useSignedIn } from '@/context/community-context';
 import { useShowChange } from '@/hooks/use-stories';
 import type { Story } from '@/lib/stories/contract';
+import { allowing } from '@/lib/stories/failures';
 
 interface StoryActionsProps {
   story: Story;
@@ -27,7 +28,8 @@ export function StoryActions({ story }: StoryActionsProps): ReactElement {
   const isAuthor = story.authorId === (account?.id ?? lastAccountId);
 
   async function remove(): Promise<void> {
-    await session.call((api) => api.remove(story.id));
+    // An earlier try may have deleted it, with only the answer lost.
+    await session.call((api) => api.remove(story.id)).catch(allowing('gone'));
     navigation.goBack();
     showChange(story.id, null);
     notify.success('Story deleted');

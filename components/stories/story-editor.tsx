@@ -49,7 +49,7 @@ export function StoryEditor({ draft, restored }: StoryEditorProps): ReactElement
   const { form, keeping } = useDraftForm(draft, restored);
   const { run, busy, error } = useTask();
   const [intent, setIntent] = useState<'publish' | 'discard' | null>(null);
-  const words = WORDS[draft.isEdit ? 'edit' : 'post'];
+  const words = WORDS[draft.storyId ? 'edit' : 'post'];
 
   async function publish(finished: Draft): Promise<void> {
     Keyboard.dismiss();
@@ -117,7 +117,7 @@ export function StoryEditor({ draft, restored }: StoryEditorProps): ReactElement
           icon="trash-2"
           title="Discard this draft?"
           body={
-            draft.isEdit
+            draft.storyId
               ? 'Your changes are dropped, and the story stays as it was posted.'
               : 'What you have written here is removed from this phone.'
           }

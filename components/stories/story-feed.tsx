@@ -44,6 +44,14 @@ export function StoryFeed(): ReactElement {
       scroll={false}
       right={
         <>
+          {account?.moderator && (
+            <IconButton
+              icon="shield"
+              label="Reported stories"
+              onPress={() => navigation.navigate('Moderation')}
+              className="-mr-2"
+            />
+          )}
           {isFetching ? (
             <ActivityIndicator aria-label="Fetching stories" color={primary} className="w-11" />
           ) : (
@@ -60,15 +68,6 @@ export function StoryFeed(): ReactElement {
       toolbar={
         <>
           <BirdFilter value={bird} onChange={setBird} />
-          {account?.moderator && (
-            <Button
-              label="Reported stories"
-              icon="shield"
-              variant="soft"
-              size="sm"
-              onPress={() => navigation.navigate('Moderation')}
-            />
-          )}
           {stories.length > 0 && <FeedNote {...feed} />}
         </>
       }

@@ -13,7 +13,7 @@ export function SummaryFigures({
   summary: { eggsSet, hatched, hatchRate, roi },
 }: SummaryFiguresProps): ReactElement {
   const format = useFormat();
-  const width = roi === null ? undefined : 'min-w-[40%]';
+  const width = roi === null ? undefined : 'basis-[40%]';
   return (
     <TileGrid>
       <FigureBox label="Eggs set" value={format.count(eggsSet)} className={width} />

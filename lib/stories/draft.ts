@@ -14,9 +14,8 @@ import {
 const draftPhotoSchema = z.union([z.object({ url: z.string() }), z.object({ name: z.string() })]);
 
 export const draftSchema = z.object({
-  /** Chosen before the first try at posting, so that no retry can post twice. */
-  id: z.string(),
-  isEdit: z.boolean(),
+  /** Of the story being edited. Null for a new one. */
+  storyId: z.string().nullable(),
   title: z.string(),
   body: z.string(),
   birdName: z.string(),
@@ -30,10 +29,9 @@ export const finishedDraftSchema = draftSchema.extend(storyTextSchema.shape);
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
-export function blankDraft(id: string): Draft {
+export function blankDraft(): Draft {
   return {
-    id,
-    isEdit: false,
+    storyId: null,
     title: '',
     body: '',
     birdName: '',
@@ -45,8 +43,7 @@ export function blankDraft(id: string): Draft {
 
 export function draftOfStory({ id, title, body, birdName, photoUrls, batchSummary }: Story): Draft {
   return {
-    id,
-    isEdit: true,
+    storyId: id,
     title,
     body,
     birdName,

@@ -23,6 +23,13 @@ export function failedAs(kind: FailureKind, error: unknown): boolean {
   return error instanceof StoriesError && error.kind === kind;
 }
 
+/** For `catch`: lets one kind of failure pass for success. */
+export function allowing(kind: FailureKind): (error: unknown) => void {
+  return (error) => {
+    if (!failedAs(kind, error)) throw error;
+  };
+}
+
 /** `message` is the server's own. An answer without one came from a proxy or a Wi-Fi login page. */
 export function failureFor(status: number, message: string | undefined): StoriesError {
   if (status === 413) return new StoriesError('refused', message ?? 'That is too large to send.');

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StoriesApi, StoriesServices } from '@/lib/services/stories';
 import type { Account } from '@/lib/stories/contract';
-import { failedAs } from '@/lib/stories/failures';
+import { allowing, failedAs } from '@/lib/stories/failures';
 
 export type SessionState = { token: string; account: Account } | { token: null; account: null };
 
@@ -46,9 +46,7 @@ export function createSession(services: Pick<StoriesServices, 'api' | 'signIn'>)
     },
     async signOut() {
       // Only the server can make the browser forget, so without it the keeper stays signed in.
-      await call((api) => api.signOut()).catch((error: unknown) => {
-        if (!failedAs('signedOut', error)) throw error;
-      });
+      await call((api) => api.signOut()).catch(allowing('signedOut'));
       state.setState(SIGNED_OUT);
     },
     async rename(displayName) {

@@ -11,6 +11,8 @@ export const readerRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, { 
   app.get(
     '/stories',
     {
+      // helmet rebuilds its policy for pages at every request, and JSON needs none of it.
+      helmet: false,
       schema: {
         summary: 'Read the feed, newest first',
         querystring: feedQuerySchema,

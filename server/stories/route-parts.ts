@@ -11,6 +11,6 @@ export const ONE_PAGE = answers({ 200: storyPageSchema });
 export function sendPage(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply
     .type('application/json; charset=utf-8')
-    .header('cache-control', 'no-store')
+    .headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
     .send(json);
 }

@@ -68,7 +68,9 @@ export function createStoryReader(db: Database, publicUrl: string): StoryReader 
     const statement = db.select({ json }).from(page).orderBy(NEWEST_FIRST).prepare(name);
     const share = createSharedReads<Buffer>();
     return ({ bird, cursor }) =>
-      share(JSON.stringify([bird, cursor]), async () => pageJson(await statement.execute({ bird, ...readCursor(cursor) })));
+      share(JSON.stringify([bird, cursor]), async () =>
+        pageJson(await statement.execute({ bird, ...readCursor(cursor) })),
+      );
   }
 
   const everyBird = pages('feed', sql`not ${stories.hidden}`);

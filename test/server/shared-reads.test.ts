@@ -7,7 +7,8 @@ import { createSharedReads } from '../../server/stories/shared-reads';
 function setUp() {
   const share = createSharedReads<string>();
   const reads = [];
-  const ask = (key = 'page') => share(key, () => new Promise((resolve, reject) => reads.push({ resolve, reject })));
+  const ask = (key = 'page') =>
+    share(key, () => new Promise((resolve, reject) => reads.push({ resolve, reject })));
   return { ask, reads };
 }
 
@@ -20,7 +21,11 @@ describe('shared reads', () => {
     reads[0].resolve('before the post');
     await settle();
     reads[1].resolve('after the post');
-    assert.deepEqual(await Promise.all([early, ...late]), ['before the post', 'after the post', 'after the post']);
+    assert.deepEqual(await Promise.all([early, ...late]), [
+      'before the post',
+      'after the post',
+      'after the post',
+    ]);
     assert.equal(reads.length, 2);
   });
 

@@ -19,6 +19,10 @@ class Entry {
 }
 
 class File extends Entry {
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+
   get size() {
     return disk.files.get(this.uri)?.length ?? 0;
   }
