@@ -1,3 +1,4 @@
+import { GUIDE_TITLES } from '@/constants/guides/titles';
 import { type ColourToken, palettes } from '@/constants/palette';
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { longDate } from '@/lib/dates/format';
@@ -89,7 +90,13 @@ function diagnosisSection({ diagnosis }: BatchReport, format: Format): Html {
         </ul>
       </div>`,
   );
-  const steps = changes.map(({ title, body }) => html`<li><b>${title}.</b> ${body}</li>`);
+  const steps = changes.map(
+    ({ title, body, guideId }) =>
+      html`<li>
+        <b>${title}.</b> ${body}
+        <div class="quiet">In Pipday’s guides: ${GUIDE_TITLES[guideId]}</div>
+      </li>`,
+  );
   return html`<div class="together">${summary}${found}</div>
     ${
       steps.length > 0 &&

@@ -86,7 +86,7 @@ test('A good hatch is told so, and a poor one is shown its evidence', async ({ p
   await expectAccessible(page);
 
   await button(page, 'Run drier until lockdown').click();
-  await expect(page.getByRole('heading', { name: /humidity|guide/i }).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Getting humidity right' })).toBeVisible();
 });
 
 test('The PDF prints a breed as it was typed', async ({ app, page, context, expectedErrors }) => {
@@ -111,6 +111,7 @@ test('The PDF prints a breed as it was typed', async ({ app, page, context, expe
     '−£30',
     '12 chicks died in the shell',
     'Run drier until lockdown',
+    'Getting humidity right',
   ]) {
     expect(text).toContain(words);
   }
