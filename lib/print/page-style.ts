@@ -26,7 +26,7 @@ td { border-top: 1px solid ${ink.border}; }
 tbody tr:nth-child(even) { background: ${ink.muted}; }
 tr, li, .together { break-inside: avoid; }
 .ruled th, .ruled td { border: 1px solid ${ink.input}; text-align: center; }
-.figures { display: flex; gap: 10px; margin: 8px 0; break-inside: avoid; }
+.figures { display: flex; flex-wrap: wrap; gap: 10px; margin: 8px 0; break-inside: avoid; }
 .figure { flex: 1; padding: 8px; border: 1px solid ${ink.border}; border-radius: 12px; text-align: center; }
 .figure b { display: block; font-size: 19px; font-weight: 900; }
 .figure span { display: block; color: ${ink.primary}; font-size: 12px; font-weight: 800; text-transform: uppercase; }
