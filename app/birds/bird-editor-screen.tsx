@@ -79,24 +79,28 @@ export default function BirdEditorScreen({
           />
         </Field>
       )}
-      <BirdFields control={control} />
-      {preview ? (
-        <KeyDatesCard
-          title="If set today"
-          source={{ bird: preview, setDate: today, incubator: ANY_INCUBATOR, overrides: {} }}
-        />
-      ) : (
-        <EmptyState
-          compact
-          icon="calendar"
-          title="No dates to show yet"
-          body="One of the figures above is missing or does not fit."
-          action={{
-            label: 'Show which',
-            onPress: () => void form.trigger(undefined, { shouldFocus: true }),
-          }}
-        />
-      )}
+      <BirdFields
+        control={control}
+        preview={
+          preview ? (
+            <KeyDatesCard
+              title="If set today"
+              source={{ bird: preview, setDate: today, incubator: ANY_INCUBATOR, overrides: {} }}
+            />
+          ) : (
+            <EmptyState
+              compact
+              icon="calendar"
+              title="No dates to show yet"
+              body="One of the figures is missing or does not fit."
+              action={{
+                label: 'Show which',
+                onPress: () => void form.trigger(undefined, { shouldFocus: true }),
+              }}
+            />
+          )
+        }
+      />
       {original && <DeleteBirdButton bird={original} onDeleted={leave} />}
       {guard.question && <DiscardSheet {...guard.question} />}
     </Screen>

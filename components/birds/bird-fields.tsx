@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -21,9 +21,11 @@ const DAYS_BEFORE = dayNumbers(
 
 interface BirdFieldsProps {
   control: Control<BirdValues, unknown, Bird>;
+  /** Stands under the days that it follows from. */
+  preview: ReactNode;
 }
 
-export function BirdFields({ control }: BirdFieldsProps): ReactElement {
+export function BirdFields({ control, preview }: BirdFieldsProps): ReactElement {
   const format = useFormat();
   const [typedDays, basis] = useWatch({ control, name: ['incubationDays', 'basis'] });
   const days =
@@ -59,6 +61,7 @@ export function BirdFields({ control }: BirdFieldsProps): ReactElement {
           hint="Such as 7, 14. Leave it empty if the shell is too dark."
         />
       </SectionCard>
+      {preview}
       <SectionCard title="Targets" icon="thermometer" tone="info">
         <View className={PAIRS}>
           <NumberField

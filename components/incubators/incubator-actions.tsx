@@ -39,7 +39,7 @@ export function IncubatorActions({ incubator }: IncubatorActionsProps): ReactEle
           icon={archived ? 'rotate-ccw' : 'archive'}
           tone="neutral"
           title={archived ? 'Use it again' : 'Archive incubator'}
-          hint={archived ? 'Offer it for new batches' : 'Keep its records, but offer it no more'}
+          hint={archived ? 'Offer it for new batches' : 'Hide it when starting a batch'}
           onPress={() => void run(toggleArchived)}
         />
         {!used && (

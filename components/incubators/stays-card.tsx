@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
@@ -73,11 +72,7 @@ interface StaysCardProps {
 export function StaysCard({ stays }: StaysCardProps): ReactElement {
   const axis = daysAhead(stays, useToday());
   return (
-    <SectionCard
-      title="Timeline"
-      icon="calendar"
-      trailing={<Badge label="Lockdown" icon="lock" tone="accent" />}
-    >
+    <SectionCard title="Timeline" icon="calendar" subtitle="When each batch is in it">
       <View className="flex-row justify-between border-b border-border pb-1">
         <Text variant="overline">Today</Text>
         <Text variant="overline">{shortDate(axis.to)}</Text>
