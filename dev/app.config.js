@@ -17,5 +17,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: [...platforms, 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/images/favicon.png' },
 };
