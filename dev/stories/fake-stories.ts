@@ -7,7 +7,7 @@ import {
   STORY_LIMITS,
 } from '@/lib/stories/contract';
 import { failureFor, StoriesError } from '@/lib/stories/failures';
-import { withinTimeLimit } from '@/lib/stories/time-limit';
+import { withinCallLimit } from '@/lib/stories/time-limit';
 import { nameKey } from '@/lib/text';
 
 import { SAMPLE_ACCOUNTS, SAMPLE_STORIES } from './sample-stories';
@@ -49,13 +49,6 @@ function pageOf(stories: Story[], cursor: string | undefined): StoryPage {
   };
 }
 
-function wait(ms: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    setTimeout(resolve, ms);
-    signal.addEventListener('abort', reject);
-  });
-}
-
 /** The server's calls in memory, over the sample stories. A token is a sample account's id. */
 export function createFakeStories(switches: FakeSwitches): (token: string | null) => StoriesApi {
   let stories = sampleStories();
@@ -69,8 +62,8 @@ export function createFakeStories(switches: FakeSwitches): (token: string | null
   }
 
   function answer<T>(work: () => T): Promise<T> {
-    return withinTimeLimit(async (signal) => {
-      if (switches.delayMs) await wait(switches.delayMs, signal);
+    return withinCallLimit(async () => {
+      if (switches.delayMs) await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
       if (switches.offline) throw new StoriesError('unreachable');
       return structuredClone(work());
     });

@@ -7,7 +7,7 @@ import { storedValue } from '@/lib/stories/stored-value';
 
 const authorSchema = z.object({ id: z.string(), name: z.string() });
 
-export type HiddenAuthor = z.infer<typeof authorSchema>;
+type HiddenAuthor = z.infer<typeof authorSchema>;
 
 export interface Remembered {
   /** The newest page as last seen, for reading offline. */

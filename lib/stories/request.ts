@@ -2,11 +2,11 @@ import type { z } from 'zod';
 
 import { refusalSchema } from '@/lib/stories/contract';
 import { failureFor, StoriesError } from '@/lib/stories/failures';
-import { withinTimeLimit } from '@/lib/stories/time-limit';
+import { withinCallLimit } from '@/lib/stories/time-limit';
 
 /** One call to the server. Whatever goes wrong becomes a StoriesError. */
 export function request<T>(url: string, init: RequestInit, answer: z.ZodType<T>): Promise<T> {
-  return withinTimeLimit(async (signal) => {
+  return withinCallLimit(async (signal) => {
     try {
       const response = await fetch(url, { ...init, signal });
       const body: unknown =

@@ -9,15 +9,16 @@ test('Offline stories', async ({ page, context, baseURL, server, stories, expect
   await stories.open();
   await expect(stories.card('Seen before the flight')).toBeVisible();
 
+  await page.reload();
   // A phone has the app installed, so only the app's own files still load.
   await context.route(`${baseURL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
   await context.setOffline(true);
   await author.post({ title: 'Posted meanwhile' });
-  await stories.restart();
+  await stories.openTab();
 
-  await expect(page.getByRole('alert')).toContainText('offline');
+  await expect(page.getByRole('alert')).toContainText('You are offline');
   await expect(stories.button('Write')).toBeDisabled();
   await expect(stories.card('Posted meanwhile')).toBeHidden();
   await expectAccessible(page);

@@ -52,6 +52,12 @@ main {
   overflow-wrap: anywhere;
 }
 
+img {
+  padding: 12px;
+  border-radius: 20px;
+  background: #137537;
+}
+
 h1 {
   margin: 12px 0 8px;
   font-size: clamp(1.6rem, 8vw, 1.9rem);

@@ -55,6 +55,7 @@ function drive(page: Page, server: TestServer, open: (options: object) => Promis
 
 export const test = base.extend<{ stories: ReturnType<typeof drive> }, { server: TestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide, { project }) => {
       const REDIRECT_URIS = `pipday://sign-in, ${project.use.baseURL}/sign-in`;
       const server = await startTestServer({ REDIRECT_URIS });
