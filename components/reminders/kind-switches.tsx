@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { REMINDER_LOOKS } from '@/components/reminders/reminder-looks';
+import { CHORE_LOOKS } from '@/components/today/chore-looks';
 import { useSettingsChange } from '@/components/reminders/use-settings-change';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -35,7 +35,7 @@ export function KindSwitches(): ReactElement {
         <SwitchRow
           key={kind}
           {...WORDS[kind]}
-          {...REMINDER_LOOKS[kind]}
+          {...CHORE_LOOKS[kind]}
           value={enabled.includes(kind)}
           onChange={(on) => set(kind, on)}
         />

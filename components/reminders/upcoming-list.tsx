@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { REMINDER_LOOKS } from '@/components/reminders/reminder-looks';
+import { CHORE_LOOKS } from '@/components/today/chore-looks';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
@@ -33,7 +33,7 @@ export function UpcomingList(): ReactElement {
           key={id}
           title={REMINDER_HEADINGS[kind]}
           hint={subject}
-          {...REMINDER_LOOKS[kind]}
+          {...CHORE_LOOKS[kind]}
           trailing={
             <View className="items-end">
               <Text variant="label">{timeOf(toMoment(fireAt))}</Text>
