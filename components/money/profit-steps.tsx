@@ -43,7 +43,7 @@ export function ProfitSteps({ batch }: ProfitStepsProps): ReactElement {
   ];
   return (
     <SectionCard title="How it adds up" subtitle="Profit, step by step" icon="layers" tone="accent">
-      <View>
+      <View className="gap-3">
         {steps.map((step, index) => (
           <DetailRow key={step.label} {...step} label={`${index + 1}. ${step.label}`} />
         ))}

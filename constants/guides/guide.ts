@@ -3,7 +3,7 @@ import type { GuideId } from '@/constants/guides/titles';
 // Temperatures are written in °C inside braces, and shown in the keeper's unit:
 // {37.5} is a temperature, {15–17} a range, and {step 0.5} a difference.
 
-export type Titled = [title: string, body: string];
+type Titled = [title: string, body: string];
 
 /** A bare string is a paragraph. A table's first row holds its headings. */
 export type Block =
