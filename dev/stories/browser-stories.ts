@@ -12,7 +12,9 @@ import { KEEPER, MODERATOR } from './sample-stories';
  * needs none, and takes `delay=<ms>`, `offline`, `refuse=<status>` and `moderator`.
  */
 export function createBrowserStories(switches: URLSearchParams): StoriesServices | null {
-  const address = switches.get('stories') ?? process.env.EXPO_PUBLIC_STORIES_URL;
+  // The exported preview has no server, and its sample farm should still have stories to read.
+  const sample = switches.has('demo') ? 'fake' : undefined;
+  const address = switches.get('stories') ?? process.env.EXPO_PUBLIC_STORIES_URL ?? sample;
   if (address !== 'fake') return createStoriesServices(address, browserPhotoShelf);
 
   return {
