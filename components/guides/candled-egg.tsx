@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { Haze, LitEgg } from '@/components/guides/lit-egg';
 import type { CandledKind, CandledLook } from '@/constants/guides/candled-eggs';
@@ -9,27 +9,31 @@ import { cn } from '@/lib/class-names';
 import { growVeins, type VeinPath } from '@/lib/guides/veins';
 
 const YOUNG_VEINS = growVeins([
-  [57, 60, -112, 12],
-  [64, 61, -48, 14],
-  [63, 69, 6, 16],
-  [60, 74, 62, 16],
-  [55, 73, 124, 16],
-  [53, 66, 192, 15],
+  [57, 60, -112, 13],
+  [62, 59, -42, 15],
+  [56, 70, 4, 19],
+  [57, 74, 52, 17],
+  [56, 75, 100, 18],
+  [55, 72, 148, 16],
+  [54, 66, 198, 15],
 ]);
 const OLDER_VEINS = growVeins([
-  [36, 66, -112, 15],
-  [56, 60, -88, 12],
-  [80, 66, -62, 15],
-  [82, 88, 10, 12],
-  [70, 106, 62, 13],
-  [48, 106, 112, 13],
-  [36, 86, 178, 11],
+  [40, 68, -128, 13],
+  [52, 62, -104, 10],
+  [66, 60, -78, 9],
+  [80, 66, -48, 11],
+  [66, 90, -6, 20],
+  [72, 104, 32, 10],
+  [60, 112, 84, 10],
+  [44, 104, 128, 10],
+  [34, 84, 184, 9],
 ]);
 const EMBRYO =
-  'M62 54c6 0 10 4 9 9-1 4-5 5-8 4-2 1-2 4 0 6 2 1 4 0 5 1-1 5-7 7-12 4-6-4-7-12-4-18 2-4 6-6 10-6Z';
+  'M61 54c6-1 11 3 10 9-1 4-5 6-9 4-3 1-3 6-1 8l4 3c-1 3-6 3-9 1-6-4-7-12-4-18 2-4 5-6 9-7Z';
 const CHICK =
-  'M66 54c11-1 20 6 20 16l5 7-8 1c5 6 7 13 5 21-3 14-15 22-29 21-18-1-30-16-30-33 0-12 7-22 18-25 4-5 11-8 19-8Z';
-const RING = 'M27 68C28 54 43 47 60 48S93 52 94 67 83 95 62 96 26 85 27 68Z';
+  'M62 53c12-3 25 4 26 16 1 6-2 11-6 14l-2 9-7-6c-4 0-8-1-11-3-1 6 4 10 10 12l10 3-1 4-6 1 3 6c-6 9-18 13-28 9-14-5-23-18-22-33 1-18 16-28 34-32Z';
+const RING =
+  'M25 71c0-9 6-13 12-18s14-7 23-6 16 1 23 7 12 11 11 20-7 13-13 18-14 6-22 5-16-2-23-8-11-10-11-18Z';
 
 interface VeinsProps {
   paths: VeinPath[];
@@ -71,17 +75,18 @@ const EGGS: Record<CandledKind, ReactElement> = {
       <Haze at={[60, 70]} radii={[54, 50]} colour={colours.flush} opacity={0.5} core={0.45} />
       <Veins paths={YOUNG_VEINS} colour={colours.blood} />
       <Haze at={[60, 67]} radii={[21, 23]} colour={colours.blood} opacity={0.5} core={0.3} />
-      <SoftShape d={EMBRYO} colour={colours.embryo} spread={3} />
-      <Circle cx={64.5} cy={60.5} r={2.8} fill={colours.shadow} />
+      <SoftShape d={EMBRYO} colour={colours.embryo} spread={4} />
+      <Path d={EMBRYO} fill={colours.embryo} opacity={0.7} />
+      <Haze at={[64.5, 60.5]} radii={[4, 4]} colour={colours.shadow} core={0.6} />
     </LitEgg>
   ),
   'week-two': (
     <LitEgg airCellTo={36}>
       <Haze at={[60, 86]} radii={[72, 72]} colour={colours.flush} opacity={0.9} core={0.55} />
-      <Veins paths={OLDER_VEINS} colour={colours.embryo} thickness={1.3} />
-      <Haze at={[59, 88]} radii={[50, 50]} colour={colours.embryo} core={0.58} />
-      <SoftShape d={CHICK} colour={colours.shadow} spread={6} />
-      <Haze at={[74, 68]} radii={[5, 5]} colour={colours.room} />
+      <Veins paths={OLDER_VEINS} colour={colours.embryo} thickness={1.15} />
+      <Haze at={[59, 88]} radii={[56, 58]} colour={colours.embryo} opacity={0.9} core={0.5} />
+      <SoftShape d={CHICK} colour={colours.shadow} spread={7} />
+      <Haze at={[76, 71]} radii={[6, 6]} colour={colours.shadow} />
     </LitEgg>
   ),
   clear: (

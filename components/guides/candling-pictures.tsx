@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CandledEgg } from '@/components/guides/candled-egg';
 import { Text } from '@/components/ui/text';
 import { CANDLED_EGGS, type CandledLook } from '@/constants/guides/candled-eggs';
-import type { Tone } from '@/constants/palette';
+import { candlingColours, type Tone } from '@/constants/palette';
 
 const COUNT_TONES: Record<CandledLook['countAs'], Tone> = {
   Fertile: 'primary',
@@ -12,23 +12,24 @@ const COUNT_TONES: Record<CandledLook['countAs'], Tone> = {
   'Early dead': 'danger',
 };
 
-/** One small row, to compare with the egg in hand. */
+/** One small row, with a column above each of the candling sheet's three counts. */
 export function CandlingPictures(): ReactElement {
   return (
-    <View className="flex-row gap-1.5">
-      {CANDLED_EGGS.map((look) => (
-        <View key={look.kind} className="flex-1">
-          <CandledEgg look={look} className="mb-1 h-24 rounded-xl" />
-          <Text
-            variant="caption"
-            tone={COUNT_TONES[look.countAs]}
-            className="text-center font-bold"
-          >
-            {look.countAs}
-          </Text>
-          <Text variant="caption" className="text-center">
-            {look.name}
-          </Text>
+    <View className="-mb-2 flex-row gap-2">
+      {Object.keys(COUNT_TONES).map((count) => (
+        <View
+          key={count}
+          className="flex-1 flex-row rounded-xl pb-1.5"
+          style={{ backgroundColor: candlingColours.room }}
+        >
+          {CANDLED_EGGS.filter(({ countAs }) => countAs === count).map((look) => (
+            <View key={look.kind} className="flex-1">
+              <CandledEgg look={look} className="h-20" />
+              <Text variant="caption" className="text-center text-highlight-foreground">
+                {look.shortName ?? look.name}
+              </Text>
+            </View>
+          ))}
         </View>
       ))}
     </View>

@@ -34,7 +34,7 @@ export function StageList({ stages }: StageListProps): ReactElement {
         <IconTile icon="book-open" size="lg" />
         <View className="flex-1">
           <Text variant="heading">From egg to chick</Text>
-          <Text variant="muted">Every stage, step by step. No signal needed.</Text>
+          <Text variant="muted">Six stages, all readable offline</Text>
         </View>
       </Card>
       <Segments

@@ -3,6 +3,7 @@ export type CandledKind = 'week-one' | 'week-two' | 'clear' | 'blood-ring';
 export interface CandledLook {
   kind: CandledKind;
   name: string;
+  shortName?: string;
   countAs: 'Fertile' | 'Clear' | 'Early dead';
   description: string;
 }
@@ -11,12 +12,14 @@ export const CANDLED_EGGS: readonly CandledLook[] = [
   {
     kind: 'week-one',
     name: 'One week',
+    shortName: '1 wk',
     countAs: 'Fertile',
     description: 'Red veins branch out from a small embryo with a dark eye.',
   },
   {
     kind: 'week-two',
     name: 'Two weeks',
+    shortName: '2 wk',
     countAs: 'Fertile',
     description: 'A dark chick fills most of the egg, with bold veins up to the air cell.',
   },
