@@ -1,6 +1,7 @@
 import { heatOn } from '@/lib/brooders/heat-plan';
 import { type CalendarDate, daysBetween } from '@/lib/dates/calendar';
-import { batchTitle, incubatorName } from '@/lib/farm/names';
+import { incubatorName } from '@/lib/farm/names';
+import type { Batch } from '@/lib/records/batch';
 import type { Incubator } from '@/lib/records/incubator';
 import { planOf } from '@/lib/schedule/plan';
 import { dayCounter, hatchWindow } from '@/lib/schedule/status';
@@ -21,11 +22,15 @@ interface Surroundings {
   format: Format;
 }
 
+function eggsOf({ name, breed, bird }: Batch): string {
+  return name ?? `${breed ?? bird.name} eggs`;
+}
+
 function batchWords(
   { kind, batch, day, date, done }: BatchTask,
   { incubators, today }: Surroundings,
 ): TaskWords {
-  const name = batchTitle(batch);
+  const name = eggsOf(batch);
   const plan = planOf(batch);
   if (kind === 'hatch') {
     const hint = today < plan.dueDate ? `Expected ${hatchWindow(plan)}` : dayCounter(plan, today);
@@ -49,7 +54,7 @@ function batchWords(
 export function taskWords(task: Task, surroundings: Surroundings): TaskWords {
   if (task.kind === 'turn') {
     const [only, ...others] = task.batches;
-    const eggs = only && others.length === 0 ? batchTitle(only) : `${task.batches.length} batches`;
+    const eggs = only && others.length === 0 ? eggsOf(only) : `${task.batches.length} batches`;
     return { title: `Turn ${eggs}`, hint: 'At least three times' };
   }
   if (task.kind === 'brooderCheck') {
