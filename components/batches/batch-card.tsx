@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useFarm } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
-import { longDate } from '@/lib/dates/format';
+import { longDate, shortDate } from '@/lib/dates/format';
 import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import { machineIdOn, planOf } from '@/lib/schedule/plan';
@@ -31,6 +31,7 @@ export function BatchCard({ batch }: BatchCardProps): ReactElement {
   const facts = [
     batch.name && birdAndBreed(batch),
     incubatorName(incubators, running ? machineIdOn(batch, today) : batch.incubator.id),
+    running && `Set ${shortDate(batch.setDate)}`,
   ];
 
   return (

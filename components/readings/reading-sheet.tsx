@@ -14,7 +14,7 @@ import { useToday } from '@/context/today-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { dateOf, momentAt, timeOf, toMoment } from '@/lib/dates/calendar';
 import { withoutRecord, withRecord } from '@/lib/farm/edits';
-import { batchTitle } from '@/lib/farm/names';
+import { listOfTitles } from '@/lib/farm/names';
 import { usualEntryDate } from '@/lib/forms/entry-fields';
 import { inTimeOrder, savedReadingMessage } from '@/lib/readings/flagged';
 import { type ReadingDraft, readingForm, readingValues } from '@/lib/readings/reading-form';
@@ -68,7 +68,7 @@ export default function ReadingSheet({
       form={form}
       icon="thermometer"
       title={reading ? 'Edit reading' : 'Log reading'}
-      subtitle={batches.map(batchTitle).join(', ')}
+      subtitle={listOfTitles(batches)}
       submitLabel="Save reading"
       onSubmit={save}
       onDelete={reading && (() => remove(reading))}

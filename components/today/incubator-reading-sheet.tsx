@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useToday } from '@/context/today-context';
 import { useRunningFarm } from '@/hooks/use-agenda';
-import { batchTitle, incubatorName } from '@/lib/farm/names';
+import { incubatorName, listOfTitles } from '@/lib/farm/names';
 import { groupBy } from '@/lib/group-by';
 import { machineIdOn } from '@/lib/schedule/plan';
 
@@ -32,7 +32,7 @@ export default function IncubatorReadingSheet({
           <ListRow
             key={id}
             title={incubatorName(incubators, id)}
-            hint={inside.map(batchTitle).join(', ')}
+            hint={listOfTitles(inside)}
             onPress={() => setChosen(id)}
           />
         ))}

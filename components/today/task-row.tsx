@@ -5,9 +5,9 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
-import { useFarm } from '@/context/farm-context';
 import { useFormat } from '@/context/format-context';
 import { useToday } from '@/context/today-context';
+import { useRunningFarm } from '@/hooks/use-agenda';
 import { cn } from '@/lib/class-names';
 import type { ChoreKind } from '@/lib/schedule/chores';
 import type { Task } from '@/lib/today/agenda';
@@ -35,8 +35,7 @@ interface TaskRowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-c
 }
 
 export function TaskRow({ task, hint, mark, children, ...press }: TaskRowProps): ReactElement {
-  const incubators = useFarm((farm) => farm.incubators);
-  const words = taskWords(task, { incubators, today: useToday(), format: useFormat() });
+  const words = taskWords(task, { ...useRunningFarm(), today: useToday(), format: useFormat() });
   const content = (
     <>
       <IconTile size="sm" {...LOOKS[task.kind]} />

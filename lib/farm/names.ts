@@ -1,3 +1,4 @@
+import { shortDate } from '@/lib/dates/format';
 import type { Batch } from '@/lib/records/batch';
 import type { Incubator } from '@/lib/records/incubator';
 import { nameKey } from '@/lib/text';
@@ -10,6 +11,21 @@ export function birdAndBreed({ bird, breed }: Pick<Batch, 'bird' | 'breed'>): st
 /** The keeper's own name for a batch, or else its bird and breed. */
 export function batchTitle(batch: Pick<Batch, 'name' | 'bird' | 'breed'>): string {
   return batch.name ?? birdAndBreed(batch);
+}
+
+/** Weekly sets share a title, and the keeper must know which tray is meant. */
+export function distinctTitle(
+  batch: Batch,
+  among: readonly Batch[],
+  titleOf: (batch: Batch) => string = batchTitle,
+): string {
+  const title = titleOf(batch);
+  const shared = among.some((other) => other.id !== batch.id && titleOf(other) === title);
+  return shared ? `${title} (set ${shortDate(batch.setDate)})` : title;
+}
+
+export function listOfTitles(batches: readonly Batch[]): string {
+  return batches.map((batch) => distinctTitle(batch, batches)).join(', ');
 }
 
 export function incubatorName(incubators: readonly Incubator[], id: string): string {

@@ -1,5 +1,5 @@
 import { type ClockTime, momentAt, toCalendarDate, toInstant } from '@/lib/dates/calendar';
-import { batchTitle } from '@/lib/farm/names';
+import { distinctTitle } from '@/lib/farm/names';
 import type { Farm } from '@/lib/records/farm';
 import type { Settings } from '@/lib/records/settings';
 import { batchAdvice, brooderAdvice } from '@/lib/reminders/advice';
@@ -47,10 +47,11 @@ function remindersOf(source: Source, settings: Settings, now: Date): Reminder[] 
 /** Every reminder still to come, for the running batches and brooders. */
 export function farmReminders(farm: Farm, region: Region, now: Date): Reminder[] {
   const format = createFormat({ ...region, unit: farm.settings.unit });
-  const batches = farm.batches.filter(isRunning).map((batch): Source => ({
+  const running = farm.batches.filter(isRunning);
+  const batches = running.map((batch): Source => ({
     id: batch.id,
     target: { batchId: batch.id },
-    subject: batchTitle(batch),
+    subject: distinctTitle(batch, running),
     chores: batchChores(batch),
     adviceFor: (chore) => batchAdvice(chore, batch, farm.incubators, format),
   }));

@@ -4,7 +4,7 @@ import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';
 import type { Farm, LogsByBatch } from '@/lib/records/farm';
 import { batchChores, brooderChores, type Chore, type ChoreKind } from '@/lib/schedule/chores';
-import { machineIdOn, planOf } from '@/lib/schedule/plan';
+import { machineIdOn } from '@/lib/schedule/plan';
 import { compareText } from '@/lib/text';
 
 export const DAYS_AHEAD = 7;
@@ -74,7 +74,8 @@ function tasksOf(
 function dueChores(batch: Batch, today: CalendarDate, weighedOn: readonly CalendarDate[]): Chore[] {
   const reached = batchChores(batch).filter(({ date }) => date <= today);
   const latest = new Map(reached.map((chore) => [chore.kind, chore]));
-  const lidStaysShut = reached.length > 0 && today > planOf(batch).lockdownDate;
+  const lockdown = latest.get('lockdown');
+  const lidStaysShut = lockdown && (lockdown.done || lockdown.date < today);
   return [...latest.values()]
     .map((chore) =>
       chore.kind === 'weigh' && weighedOn.some((date) => date >= chore.date)

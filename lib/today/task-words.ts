@@ -1,6 +1,6 @@
 import { heatOn } from '@/lib/brooders/heat-plan';
 import { type CalendarDate, daysBetween } from '@/lib/dates/calendar';
-import { incubatorName } from '@/lib/farm/names';
+import { distinctTitle, incubatorName } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import type { Incubator } from '@/lib/records/incubator';
 import { planOf } from '@/lib/schedule/plan';
@@ -17,6 +17,7 @@ interface TaskWords {
 }
 
 interface Surroundings {
+  batches: readonly Batch[];
   incubators: readonly Incubator[];
   today: CalendarDate;
   format: Format;
@@ -28,9 +29,9 @@ function eggsOf({ name, breed, bird }: Batch): string {
 
 function batchWords(
   { kind, batch, day, date, done }: BatchTask,
-  { incubators, today }: Surroundings,
+  { batches, incubators, today }: Surroundings,
 ): TaskWords {
-  const name = eggsOf(batch);
+  const name = distinctTitle(batch, batches, eggsOf);
   const plan = planOf(batch);
   if (kind === 'hatch') {
     const hint = today < plan.dueDate ? `Expected ${hatchWindow(plan)}` : dayCounter(plan, today);

@@ -113,7 +113,7 @@ test.describe('a quail breeder in Germany', () => {
 
     await page.reload();
     await expect(figure(page, 'Schrank')).toContainText('Move to Schlupfbox');
-    await tick(page, 'Lock down');
+    await tick(page, 'Lock down Japanese quail eggs (set 1 Mar)');
     await button(page, 'Log reading').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Schrank' }).click();
     await fill(page, { Temperature: '37,6', Humidity: '45' });
