@@ -7,7 +7,7 @@ import { nameKey } from '@/lib/text';
 import type { Format } from '@/lib/units/format';
 
 /** How an incubator heats and turns. The type starts blank: a guess would set the wrong temperature. */
-interface SetupChoice {
+export interface SetupChoice {
   type: IncubatorType | '';
   autoTurn: boolean;
   /** Whether its batches keep their own targets through a change of type. */
