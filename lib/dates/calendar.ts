@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -35,11 +33,14 @@ export function toInstant(value: CalendarDate | Moment): Date {
   return parseISO(value);
 }
 
+// A bare date parses as UTC, where all days are equally long. Schedules count thousands of them.
+const DAY_MS = 86_400_000;
+
 export function shiftDate(date: CalendarDate, days: number): CalendarDate {
-  return toCalendarDate(addDays(toInstant(date), days));
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Negative when `to` is the earlier date. */
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return differenceInCalendarDays(toInstant(to), toInstant(from));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
