@@ -4,10 +4,26 @@ import { farmProblem } from '@/lib/farm/integrity';
 import { type Farm, farmSchema, logsSchema } from '@/lib/records/farm';
 import type { LogChanges } from '@/lib/store/layout';
 
+/** The records that `other` does not hold at the same place. */
+function displaced<T>(records: readonly T[], other: readonly T[]): T[] {
+  return records === other ? [] : records.filter((record, place) => record !== other[place]);
+}
+
 function added<T>(before: readonly T[], after: readonly T[]): T[] {
-  if (before === after) return [];
-  const known = new Set(before);
-  return after.filter((record) => !known.has(record));
+  const known = new Set(displaced(before, after));
+  return displaced(after, before).filter((record) => !known.has(record));
+}
+
+/** The farm without the batches and brooders that the change cannot have put at odds. */
+function affectedPart(before: Farm, after: Farm): Farm {
+  if (before.birds !== after.birds || before.incubators !== after.incubators) return after;
+  const touched = <T>(a: T[], b: T[]): T[] => [...displaced(a, b), ...displaced(b, a)];
+  const ids = new Set<string | undefined>([
+    ...touched(before.batches, after.batches).map(({ id }) => id),
+    ...touched(before.brooders, after.brooders).flatMap(({ id, batchId }) => [id, batchId ?? id]),
+  ]);
+  const brooders = after.brooders.filter(({ id, batchId }) => ids.has(id) || ids.has(batchId));
+  return { ...after, brooders, batches: after.batches.filter(({ id }) => ids.has(id)) };
 }
 
 /** Holds a change to the checks that a restore makes, so whatever is saved can be restored. */
@@ -19,6 +35,6 @@ export function checkChange(before: Farm, after: Farm, logs: LogChanges): void {
     batches: added(before.batches, after.batches),
     brooders: added(before.brooders, after.brooders),
   });
-  const problem = farmProblem(after);
+  const problem = farmProblem(affectedPart(before, after));
   if (problem) throw new KeeperError(problem);
 }

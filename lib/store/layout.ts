@@ -6,7 +6,7 @@ import type { LogKind } from '@/lib/records/kinds';
 import { FORMAT_VERSION } from '@/lib/records/migrations';
 import type { KeyValueStorage } from '@/lib/services/storage';
 import { type DocRef, type Draft, type Progress, readDocuments } from '@/lib/store/documents';
-import { type Page, repage } from '@/lib/store/pages';
+import { type Page, partPages, repage } from '@/lib/store/pages';
 
 type Catalog = Omit<Farm, 'batches' | 'brooders'>;
 export type LogChanges = Partial<FarmData['logs']>;
@@ -66,21 +66,40 @@ export function documentsOnlyIn(layout: Layout, other?: Layout): DocRef[] {
   return refs(layout, other).filter((ref) => !kept.has(ref));
 }
 
-function shelve(old: Layout | null, farm: Farm, changes: LogChanges, draft: Draft): ShelvedBatch[] {
-  const before = new Map(shelfOf(old).map((shelved) => [shelved.batch.id, shelved]));
+function layOutBatches(
+  pages: Layout['batches'],
+  batches: Batch[],
+  changes: LogChanges,
+  draft: Draft,
+): Layout['batches'] {
   const kinds = Object.keys(changes) as LogKind[];
-  return farm.batches.map((batch) => {
+  const logged = new Set(Object.values(changes).flatMap((byBatch) => Object.keys(byBatch)));
+  const { settled, settledItems, open } = partPages(
+    pages,
+    ({ batch }, place) => batch === batches[place] && !logged.has(batch.id),
+  );
+  const before = new Map(open.flatMap(({ items }) => items).map((old) => [old.batch.id, old]));
+  const shelf = batches.slice(settledItems).map((batch) => {
     const shelved = before.get(batch.id);
-    const changed = kinds.filter((kind) => changes[kind]?.[batch.id]);
-    if (shelved?.batch === batch && changed.length === 0) return shelved;
+    if (shelved?.batch === batch && !logged.has(batch.id)) return shelved;
     const logs = { ...shelved?.logs };
-    for (const kind of changed) {
+    for (const kind of kinds) {
       const entries = changes[kind]?.[batch.id];
       if (entries?.length) logs[kind] = draft.add(entries);
-      else delete logs[kind];
+      else if (entries) delete logs[kind];
     }
     return { batch, logs };
   });
+  return [...settled, ...repage(open, shelf, ({ batch }) => batch.id, draft)];
+}
+
+function layOutBrooders(
+  pages: Layout['brooders'],
+  brooders: Brooder[],
+  draft: Draft,
+): Layout['brooders'] {
+  const { settled, settledItems, open } = partPages(pages, (old, place) => old === brooders[place]);
+  return [...settled, ...repage(open, brooders.slice(settledItems), ({ id }) => id, draft)];
 }
 
 /** Adds to the draft only the documents that differ from the old layout's. */
@@ -93,11 +112,10 @@ export function layOut(old: Layout | null, farm: Farm, logs: LogChanges, draft: 
   const sameCatalog =
     old &&
     (Object.keys(value) as (keyof Catalog)[]).every((k) => value[k] === old.catalog.value[k]);
-  const shelf = shelve(old, farm, logs, draft);
   return {
     catalog: sameCatalog ? old.catalog : { ref: draft.add(value), value },
-    batches: repage(old?.batches ?? [], shelf, ({ batch }) => batch.id, draft),
-    brooders: repage(old?.brooders ?? [], farm.brooders, ({ id }) => id, draft),
+    batches: layOutBatches(old?.batches ?? [], farm.batches, logs, draft),
+    brooders: layOutBrooders(old?.brooders ?? [], farm.brooders, draft),
   };
 }
 

@@ -8,6 +8,24 @@ export interface Page<T> {
   items: T[];
 }
 
+/**
+ * Old records lie first and seldom change, so a save passes over the leading pages whose items
+ * `stay` at their places. The last page is always open, as it takes the new items.
+ */
+export function partPages<T>(
+  pages: readonly Page<T>[],
+  stays: (item: T, place: number) => boolean,
+): { settled: Page<T>[]; settledItems: number; open: Page<T>[] } {
+  const settled: Page<T>[] = [];
+  let settledItems = 0;
+  for (const page of pages.slice(0, -1)) {
+    if (!page.items.every((item, at) => stays(item, settledItems + at))) break;
+    settled.push(page);
+    settledItems += page.items.length;
+  }
+  return { settled, settledItems, open: pages.slice(settled.length) };
+}
+
 /** Lays `items` over the old pages: unchanged pages stay as they are, and new items go last. */
 export function repage<T>(
   pages: readonly Page<T>[],
