@@ -15,6 +15,9 @@ import { farmReminders } from '@/lib/reminders/farm-reminders';
 import { ReminderService, type ReminderState } from '@/lib/reminders/reminder-service';
 import { syncReminders } from '@/lib/reminders/sync-reminders';
 
+// Long enough for the screen to answer first.
+const SYNC_DELAY_MS = 300;
+
 const RemindersContext = createContext<ReminderService | null>(null);
 
 /** Keeps the phone's notices in step with the records, so that no screen has to. */
@@ -24,14 +27,23 @@ export function RemindersProvider({ children }: { children: ReactNode }): ReactE
   const [service] = useState(() => new ReminderService(notifier, now));
 
   useEffect(() => {
-    // Deferred, so that the screen answers first.
+    const causes = new Set<'opened' | 'edited'>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function sync(): void {
+      const { phase, farm } = store.state.getState();
+      // Records that did not open are no reason to cancel what the phone already holds.
+      for (const cause of phase === 'ready' ? causes : [])
+        void syncReminders(service, farmReminders(farm, region, now()), cause);
+      causes.clear();
+    }
+
     function syncSoon(cause: 'opened' | 'edited'): void {
-      setTimeout(() => {
-        const { phase, farm } = store.state.getState();
-        // Records that did not open are no reason to cancel what the phone already holds.
-        if (phase === 'ready')
-          void syncReminders(service, farmReminders(farm, region, now()), cause);
-      });
+      causes.add(cause);
+      clearTimeout(timer);
+      // Timers stand still in the background.
+      if (AppState.currentState === 'background') sync();
+      else timer = setTimeout(sync, SYNC_DELAY_MS);
     }
 
     syncSoon('opened');
@@ -40,8 +52,10 @@ export function RemindersProvider({ children }: { children: ReactNode }): ReactE
     });
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') syncSoon('opened');
+      else sync();
     });
     return () => {
+      clearTimeout(timer);
       stopFollowing();
       foreground.remove();
     };

@@ -4,6 +4,7 @@ import { Loader } from '@/components/ui/loader';
 import { useFarmState } from '@/context/farm-context';
 import { useServices } from '@/context/services-context';
 import { useSnapshots } from '@/hooks/use-snapshots';
+import { useSweep } from '@/hooks/use-sweep';
 
 const RecoveryScreen = lazy(() => import('@/app/recovery/recovery-screen'));
 
@@ -29,6 +30,7 @@ function useRecordsCondition(): 'loading' | 'ready' | 'unreadable' | 'wiped' {
 export function RecordsGate({ children }: { children: ReactNode }): ReactNode {
   const condition = useRecordsCondition();
   useSnapshots(condition === 'ready');
+  useSweep(condition === 'ready');
   if (condition === 'ready') return children;
   if (condition === 'loading') return <Loader />;
   return (

@@ -45,9 +45,13 @@ export class FarmStore {
   }
 
   /** Never rejects: the outcome is the state's phase. Call it again to retry. */
-  async open(): Promise<void> {
-    await this.inTurn(NOT_READ, () => this.load());
-    void this.inTurn(NOT_READ, async () => {
+  open(): Promise<void> {
+    return this.inTurn(NOT_READ, () => this.load());
+  }
+
+  /** Gives back the room that a change took before it was cut off. Never rejects. */
+  sweep(): Promise<void> {
+    return this.inTurn(NOT_READ, async () => {
       if (this.ready) await this.vault.sweep();
     });
   }

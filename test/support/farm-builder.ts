@@ -101,5 +101,6 @@ export const aFarm = ({ settings, logs, ...records }: FarmParts = {}): FarmData 
 export async function openStore(storage: KeyValueStorage, at = '2027-03-01T09:00:00Z') {
   const store = new FarmStore(storage, () => new Date(at), NEW_FARM);
   await store.open();
+  await store.sweep();
   return store;
 }
