@@ -1,9 +1,12 @@
+import { groupBy } from '@/lib/group-by';
 import { isCritical, type Reminder, REMINDER_HEADINGS } from '@/lib/reminders/reminder';
 import type { Notice } from '@/lib/services/notifier';
 
 /** iOS keeps 64 pending notices and silently drops any more. */
 export const MAX_NOTICES = 60;
 
+const CRITICAL_ID = 'critical-';
+const LONGEST_DELAY_MS = 3_600_000;
 const HEADING_ORDER = Object.values(REMINDER_HEADINGS);
 
 /** The reminders of one minute, most pressing first. */
@@ -19,15 +22,8 @@ function titleOf(reminder: Reminder): string {
 
 function groupByMinute(reminders: readonly Reminder[]): Group[] {
   const rank = (reminder: Reminder): number => HEADING_ORDER.indexOf(headingOf(reminder));
-  const groups: Group[] = [];
-  for (const reminder of [...reminders].sort(
-    (a, b) => +a.fireAt - +b.fireAt || rank(a) - rank(b),
-  )) {
-    const last = groups.at(-1);
-    if (last && +last[0].fireAt === +reminder.fireAt) last.push(reminder);
-    else groups.push([reminder]);
-  }
-  return groups;
+  const ordered = [...reminders].sort((a, b) => +a.fireAt - +b.fireAt || rank(a) - rank(b));
+  return [...groupBy(ordered, ({ fireAt }) => String(+fireAt)).values()];
 }
 
 /** Each lockdown and hatch in full, then one line for each other kind of chore. */
@@ -46,7 +42,7 @@ function listOf(group: Group): string {
 function noticeOf(group: Group): Notice {
   const [first, ...others] = group;
   const { fireAt, target } = first;
-  const id = `reminders-${fireAt.toISOString()}`;
+  const id = `${isCritical(first) ? CRITICAL_ID : 'routine-'}${fireAt.toISOString()}`;
   if (others.length === 0) return { id, fireAt, target, title: titleOf(first), body: first.advice };
 
   const oneTarget = others.every(
@@ -79,4 +75,11 @@ export function noticeWindow(reminders: readonly Reminder[], room = MAX_NOTICES)
       body: listOf(group),
     };
   });
+}
+
+/** Android may hold a notice back for an hour. One for a lockdown or hatch is left to arrive. */
+export function isStillAwaited(noticeId: string, now: Date): boolean {
+  if (!noticeId.startsWith(CRITICAL_ID)) return false;
+  const delay = +now - Date.parse(noticeId.slice(CRITICAL_ID.length));
+  return delay >= 0 && delay < LONGEST_DELAY_MS;
 }

@@ -156,3 +156,26 @@ test('a test reminder takes one of the 60 places and outlasts a return to the ap
     { title: 'Reminders are working' },
   ]);
 });
+
+describe('a notice that Android is still holding back', () => {
+  async function outlastsOpening(due: string, openedAt: string) {
+    const { phone, sync, noticeAt } = launch();
+    const parts = { batches: [aBatch()] };
+    await sync(parts);
+    const held = noticeAt(due)!;
+    phone.advanceTo(toInstant(openedAt));
+    phone.pending.set(held.id, held);
+    await launch(phone).sync(parts, 'opened');
+    return phone.pending.has(held.id);
+  }
+
+  test('is left to arrive when it is for lockdown or the hatch', async () => {
+    expect(await outlastsOpening('2027-03-19T08:00', '2027-03-19T08:20')).toBe(true);
+    expect(await outlastsOpening('2027-03-21T08:00', '2027-03-21T08:59')).toBe(true);
+  });
+
+  test('is cleared when it is for a routine chore, or once its hour is up', async () => {
+    expect(await outlastsOpening('2027-03-18T08:00', '2027-03-18T08:20')).toBe(false);
+    expect(await outlastsOpening('2027-03-19T08:00', '2027-03-19T09:00')).toBe(false);
+  });
+});

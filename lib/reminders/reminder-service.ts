@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { KeeperError } from '@/lib/errors';
-import { MAX_NOTICES, noticeWindow } from '@/lib/reminders/notice-window';
+import { isStillAwaited, MAX_NOTICES, noticeWindow } from '@/lib/reminders/notice-window';
 import type { Reminder } from '@/lib/reminders/reminder';
 import type { Notice, NoticePermission, Notifier } from '@/lib/services/notifier';
 
@@ -116,8 +116,10 @@ export class ReminderService implements Reminders {
       .filter(isAhead)
       .sort((a, b) => +a.fireAt - +b.fireAt);
     const tests = this.testNotices.filter(isAhead);
-    const notices = [...tests, ...noticeWindow(rows, MAX_NOTICES - tests.length)];
-    const strays = [...pendingIds].filter((id) => !notices.some((notice) => notice.id === id));
+    const awaited = [...pendingIds].filter((id) => isStillAwaited(id, now));
+    const notices = [...tests, ...noticeWindow(rows, MAX_NOTICES - tests.length - awaited.length)];
+    const wanted = new Set([...awaited, ...notices.map(({ id }) => id)]);
+    const strays = [...pendingIds].filter((id) => !wanted.has(id));
     const changed = notices.filter(
       (notice) =>
         !pendingIds.has(notice.id) || this.armed.get(notice.id) !== JSON.stringify(notice),
