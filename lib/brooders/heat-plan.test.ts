@@ -1,5 +1,6 @@
 import { brooderWeeks, weekCounter } from '@/lib/brooders/heat-plan';
 import { brooderChores } from '@/lib/schedule/chores';
+import { shownDegrees, toCelsius } from '@/lib/units/temperature';
 import { aBrooder, preset } from '@/test/support/farm-builder';
 
 test.each([
@@ -9,6 +10,12 @@ test.each([
   ['pigeon', [36, 33, 30, 27, 26, 26]],
 ])('%s heat falls weekly by its own step, to its floor', (id, targets) => {
   expect(brooderWeeks(aBrooder({ bird: preset(id) })).map(({ tempC }) => tempC)).toEqual(targets);
+});
+
+test('heat typed in °F comes back as it was typed', () => {
+  const typed = { brooderStartTempC: toCelsius(98, 'F'), brooderDropC: 5 / 1.8 };
+  const weeks = brooderWeeks(aBrooder({ bird: { ...preset('chicken'), ...typed } }));
+  expect(weeks.map(({ tempC }) => shownDegrees(tempC, 'F'))).toEqual([98, 93, 88, 83, 78, 73]);
 });
 
 test('weeks count from the start date', () => {

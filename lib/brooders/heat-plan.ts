@@ -16,10 +16,9 @@ interface BrooderWeek {
 }
 
 function heatInWeek(bird: Bird, week: number): number {
-  return roundTo(
-    Math.max(bird.brooderFloorC, bird.brooderStartTempC - (week - 1) * bird.brooderDropC),
-    1,
-  );
+  const stepped = bird.brooderStartTempC - (week - 1) * bird.brooderDropC;
+  // Tenths of a degree Celsius would show a figure typed as 98 °F as 98.1.
+  return roundTo(Math.max(bird.brooderFloorC, stepped), 4);
 }
 
 /** Below 1 before the start, and above the plan's last week after it. */
