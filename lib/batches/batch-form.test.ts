@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { batchForm, saveBatch } from '@/lib/batches/batch-form';
+import { batchForm } from '@/lib/batches/batch-form';
 import { blankValues, dropsOverrides, editValues, repeatValues } from '@/lib/batches/draft';
 import { earlierLabels } from '@/lib/batches/labels';
+import { saveBatch } from '@/lib/batches/save-batch';
 import { targetsForm, targetValues } from '@/lib/batches/targets-form';
 import { furtherTurningTimes } from '@/lib/batches/turning-times';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
@@ -12,6 +13,7 @@ import { planOf } from '@/lib/schedule/plan';
 import { createFormat } from '@/lib/units/format';
 import {
   aBatch,
+  aBrooder,
   aFarm,
   anEntry,
   anIncubator,
@@ -46,6 +48,13 @@ function edit(batch, changes, parts = {}) {
 
 describe('editing a batch', () => {
   const overrides = { tempC: 37.7, incubationDays: 22 };
+
+  test('a corrected bird reaches its brooder, and no other', () => {
+    const batch = aBatch({ outcome: anOutcome() });
+    const brooders = [aBrooder({ batchId: batch.id }), aBrooder()];
+    const { farm } = edit(batch, { birdId: 'duck' }, { brooders });
+    expect(farm.brooders.map(({ bird }) => bird.id)).toEqual(['duck', 'chicken']);
+  });
 
   test('with no change it stays as it was, whatever became of its bird and machines', () => {
     const bird = { ...preset('duck'), id: 'teal', name: 'Teal', isCustom: true };

@@ -3,15 +3,11 @@ import { z } from 'zod';
 import { type BatchValues, type DraftContext, draftOf } from '@/lib/batches/draft';
 import type { CalendarDate, ClockTime } from '@/lib/dates/calendar';
 import { longDate, shortDate } from '@/lib/dates/format';
-import { updateSettings, withRecord } from '@/lib/farm/edits';
 import { optionalNameField, wholeField } from '@/lib/forms/fields';
 import { eggCountProblem } from '@/lib/hatch/counts';
-import { saveIncubator } from '@/lib/incubators/machines';
 import type { Batch } from '@/lib/records/batch';
-import type { Farm } from '@/lib/records/farm';
 import { LIMITS } from '@/lib/records/kinds';
 import { planOf } from '@/lib/schedule/plan';
-import { isRunning } from '@/lib/schedule/status';
 
 export interface BatchEntry {
   batch: Batch;
@@ -58,17 +54,4 @@ export function batchForm(context: DraftContext): z.ZodType<BatchEntry, BatchVal
     refuse(['date'], dateProblem(batch, values, context.today));
     return { batch, keepTargets: values.setup.keepTargets, turningTimes: values.turningTimes };
   });
-}
-
-/** A type or turner corrected for a running batch is corrected on its incubator too. */
-export function saveBatch(farm: Farm, { batch, keepTargets, turningTimes }: BatchEntry): Farm {
-  const { id, type, autoTurn } = batch.incubator;
-  const machine = farm.incubators.find((incubator) => incubator.id === id);
-  let saved = { ...farm, batches: withRecord(farm.batches, batch) };
-  if (machine && isRunning(batch) && (machine.type !== type || machine.autoTurn !== autoTurn)) {
-    saved = saveIncubator(saved, { ...machine, type, autoTurn }, keepTargets);
-  }
-  if (autoTurn || turningTimes.length === 0) return saved;
-  const further = [...new Set(turningTimes)].filter((time) => time !== farm.settings.reminderTime);
-  return updateSettings(saved, { turningTimes: further.sort() });
 }
