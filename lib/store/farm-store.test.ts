@@ -121,13 +121,17 @@ test('a missing or damaged key is never taken for an empty store, and nothing is
   }
 });
 
-test('a store wiped while the app is open is noticed at the next save', async () => {
+test('a store wiped while the app is open is noticed at the next save, and leaves nothing to go back to', async () => {
   const storage = await storeWith(1);
   const store = await openStore(storage);
   storage.values.clear();
   await expect(store.change((farm) => updateSettings(farm, { unit: 'F' }))).rejects.toThrow();
   expect(store.state.getState().phase).toBe('unreadable');
   expect(storage.values.size).toBe(0);
+
+  await store.replaceAll(aFarm());
+  expect(await store.readAll()).toEqual(aFarm());
+  expect(store.state.getState().history.replacedAt).toBeUndefined();
 });
 
 test('a read that failed can be tried again', async () => {

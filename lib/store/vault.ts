@@ -57,14 +57,14 @@ export class Vault {
   /** Throws unless the whole farm was read, or the store has never held one. */
   async load(): Promise<void> {
     const text = await this.storage.getItem(HEAD_KEY);
-    if (text === null && (this.layout || (await storedKeyNumbers(this.storage)).length > 0)) {
-      throw new Error('The head of the store is missing');
-    }
     const head = text === null ? NEW_HEAD : (JSON.parse(text) as Head);
     if (!Number.isInteger(head.nextKey)) throw new Error('The head of the store is damaged');
     this.head = head;
     this.headText = text;
     this.nextKey = Math.max(this.nextKey, head.nextKey);
+    if (text === null && (this.layout || (await storedKeyNumbers(this.storage)).length > 0)) {
+      throw new Error('The head of the store is missing');
+    }
     if (!head.root) return;
     if (head.root.format === FORMAT_VERSION) {
       this.layout = await readLayout(this.storage, head.root);
