@@ -1,3 +1,5 @@
+import { randomFillSync, subtle } from 'node:crypto';
+
 import { phoneStorage } from './doubles/async-storage';
 import { disk, fileSystemModule } from './doubles/file-system';
 import { centre, notificationsModule } from './doubles/notifications';
@@ -6,7 +8,11 @@ jest.doMock('@react-native-async-storage/async-storage', () => phoneStorage);
 jest.doMock('expo-file-system', () => fileSystemModule);
 jest.doMock('expo-notifications', () => notificationsModule);
 jest.doMock('expo-font', () => ({ isLoaded: () => true }));
-jest.doMock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.doMock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (algorithm: string, bytes: Uint8Array) => subtle.digest(algorithm, bytes),
+  getRandomValues: randomFillSync,
+}));
 jest.doMock('expo-localization', () => ({
   getLocales: () => [
     {
