@@ -46,13 +46,14 @@ export default function BirdsScreen(): ReactElement {
   return (
     <Screen
       title="Birds"
+      className="gap-6"
       toolbar={<SearchBox label="Search birds" value={query} onChange={setQuery} />}
       footer={<Button label="Add a custom bird" icon="plus" size="lg" onPress={add} />}
     >
       {custom.length > 0 && <RowGroup title="Your birds">{custom.map(row)}</RowGroup>}
       {presets.length > 0 && (
         <RowGroup
-          title="Presets"
+          title="Built in"
           hint="These are starting points. Your incubator’s manual comes first."
         >
           {presets.map(row)}

@@ -29,7 +29,7 @@ export default function BrooderScreen({ route }: RouteProps<'Brooder'>): ReactEl
   if (!brooder) {
     return (
       <Screen title="Brooder">
-        <EmptyState icon="chick" title="This brooder has been deleted" />
+        <EmptyState icon="lamp" title="This brooder has been deleted" />
       </Screen>
     );
   }

@@ -16,6 +16,7 @@ import { isRunning } from '@/lib/schedule/status';
 
 const NO_RESULTS = {
   icon: 'bar-chart-2',
+  tone: 'primary',
   title: 'Finish a batch to see results',
   body: 'Record a hatch, and your hatch rates, profit and best batches will gather here.',
 } as const;

@@ -19,15 +19,20 @@ export default function ExportScreen(): ReactElement {
       <Screen title="Export">
         <EmptyState
           icon="upload"
+          tone="info"
           title="Nothing to export yet"
           body="Once you have a batch, its records can go to a spreadsheet or a calendar."
-          action={{ label: 'Start batch', onPress: () => navigation.navigate('NewBatch') }}
+          action={{
+            label: 'Start batch',
+            icon: 'plus',
+            onPress: () => navigation.navigate('NewBatch'),
+          }}
         />
       </Screen>
     );
   }
   return (
-    <Screen title="Export">
+    <Screen title="Export" className="gap-6">
       <RowGroup title="For a spreadsheet" icon="grid" hint="Each file covers all your batches.">
         <ExportRow kind="batches" title="Batches as CSV" batches={batches} />
         <ExportRow kind="readings" title="Readings as CSV" batches={batches} />

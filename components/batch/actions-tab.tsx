@@ -18,9 +18,9 @@ export default function ActionsTab({ batch }: ActionsTabProps): ReactElement {
   const navigation = useNavigation();
   const status = useBatchStatus(batch);
   return (
-    <View className="gap-5">
+    <View className="gap-6">
       {status !== 'planned' && status !== 'abandoned' && <HatchRows batch={batch} />}
-      <RowGroup title="Plan">
+      <RowGroup title="Plan" icon="calendar">
         <ListRow
           icon="edit-2"
           title="Edit batch"

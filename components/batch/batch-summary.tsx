@@ -30,7 +30,7 @@ function TargetsLine({ batch }: BatchSummaryProps): ReactElement {
     <View className="flex-row flex-wrap items-center gap-x-2">
       <Text variant="caption">Target</Text>
       <View className="flex-row items-center gap-1">
-        <Icon name="thermometer" size={14} tone="primary" />
+        <Icon name="thermometer" size={14} tone="warning" />
         <Text variant="label">{temperature(tempC)}</Text>
         {isStillAirOn(batch, today) && <Text variant="caption">at the top of the eggs</Text>}
       </View>

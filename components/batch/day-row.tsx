@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { LoggerDay } from '@/components/batch/logger-day';
 import { ReadingFigures } from '@/components/readings/reading-figures';
+import { CHORE_LOOKS } from '@/components/today/chore-looks';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/context/format-context';
@@ -17,11 +18,11 @@ const COLUMNS = { Day: 'w-[26%]', Target: 'w-[23%]', Turn: 'w-[16%]', Readings: 
 const TURNING = { hand: 'On', auto: 'Auto', off: 'Off' };
 
 const MARKERS: Record<DayMarker, ComponentProps<typeof Badge>> = {
-  candle: { label: 'Candling', tone: 'info', icon: 'sun' },
-  weigh: { label: 'Weighing', tone: 'info', icon: 'egg' },
-  lockdown: { label: 'Lockdown', tone: 'accent', icon: 'lock' },
-  hatch: { label: 'Hatch day', tone: 'warning', icon: 'chick' },
-  due: { label: 'Full term', tone: 'warning', icon: 'chick' },
+  candle: { label: 'Candling', ...CHORE_LOOKS.candle },
+  weigh: { label: 'Weighing', ...CHORE_LOOKS.weigh },
+  lockdown: { label: 'Lockdown', ...CHORE_LOOKS.lockdown },
+  hatch: { label: 'Hatch day', ...CHORE_LOOKS.hatch },
+  due: { label: 'Full term', ...CHORE_LOOKS.hatch },
   late: { label: 'Past due', tone: 'neutral', icon: 'clock' },
 };
 

@@ -41,7 +41,7 @@ export function EndingRows({ batch }: EndingRowsProps): ReactElement {
 
   return (
     <>
-      <RowGroup title="End">
+      <RowGroup title="End" icon="flag">
         {isRunning(batch) && (
           <ListRow
             icon="slash"

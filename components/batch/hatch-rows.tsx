@@ -21,7 +21,7 @@ export function HatchRows({ batch }: HatchRowsProps): ReactElement {
   const { outcome } = batch;
   return (
     <>
-      <RowGroup title="Hatch">
+      <RowGroup title="Hatch" icon="chick">
         {outcome && (
           <ListRow
             icon="file-text"
@@ -39,7 +39,7 @@ export function HatchRows({ batch }: HatchRowsProps): ReactElement {
         />
         {brooder && (
           <ListRow
-            icon="sun"
+            icon="lamp"
             tone="warning"
             title="Open brooder"
             hint={brooder.name}
@@ -48,7 +48,7 @@ export function HatchRows({ batch }: HatchRowsProps): ReactElement {
         )}
         {!brooder && outcome?.hatched !== 0 && (
           <ListRow
-            icon="sun"
+            icon="lamp"
             tone="warning"
             title="Move to brooder"
             hint={outcome ? 'Weekly heat and a daily check' : 'Asks for the outcome first'}

@@ -13,9 +13,6 @@ import { dayTable } from '@/lib/readings/day-table';
 import type { Batch } from '@/lib/records/batch';
 import { isRunning } from '@/lib/schedule/status';
 
-/** One plain row, so that yesterday shows above today. */
-const ROOM_ABOVE = 53;
-
 interface TableTabProps {
   batch: Batch;
 }
@@ -33,7 +30,7 @@ export function TableTab({ batch }: TableTabProps): ReactElement {
   const logs = { readings: readings.data, turns: turns.data, intervals: intervals.data };
 
   function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scroller.current?.scrollTo({ y: Math.max(0, layout.y - ROOM_ABOVE), animated: false });
+    scroller.current?.scrollTo({ y: layout.y, animated: false });
   }
 
   return (

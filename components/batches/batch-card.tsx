@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { EndedFigures } from '@/components/batches/ended-figures';
 import { RunningFigures } from '@/components/batches/running-figures';
-import { StatusBadge } from '@/components/batches/status-badge';
-import { BirdMark } from '@/components/birds/bird-mark';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { ShelfCard } from '@/components/batches/shelf-card';
 import { useFarm } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
 import { longDate, shortDate } from '@/lib/dates/format';
@@ -35,25 +31,15 @@ export function BatchCard({ batch }: BatchCardProps): ReactElement {
   ];
 
   return (
-    <Card onPress={() => navigation.navigate('Batch', { batchId: batch.id })}>
-      <View className="flex-row items-center gap-3">
-        <BirdMark group={batch.bird.group} />
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {batchTitle(batch)}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant={running ? 'heading' : 'label'}>
-          {running ? dayCounter(planOf(batch), today) : `Set ${longDate(batch.setDate)}`}
-        </Text>
-        <StatusBadge status={statusOf(batch, today, NONE_BROODING)} />
-      </View>
+    <ShelfCard
+      bird={batch.bird}
+      title={batchTitle(batch)}
+      facts={facts.filter(Boolean).join(' · ')}
+      standing={running ? dayCounter(planOf(batch), today) : `Set ${longDate(batch.setDate)}`}
+      status={statusOf(batch, today, NONE_BROODING)}
+      onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
+    >
       {running ? <RunningFigures batch={batch} /> : <EndedFigures batch={batch} />}
-    </Card>
+    </ShelfCard>
   );
 }

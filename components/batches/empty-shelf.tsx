@@ -50,7 +50,7 @@ export function EmptyShelf({
   if (shelf === 'brooding') {
     return (
       <EmptyState
-        icon="chick"
+        icon="lamp"
         tone="warning"
         title="No chicks in a brooder"
         body="Move a hatched batch to the brooder, or start one for chicks that you bought."

@@ -30,7 +30,7 @@ export function EndedFigures({ batch }: EndedFiguresProps): ReactElement {
       )}
       <FigureBox
         label="Hatch rate"
-        tone={outcome && 'info'}
+        tone={outcome && 'primary'}
         value={format.percent(outcome ? hatchRates(eggsSet, outcome).ofSet.percent : null)}
       />
       {money.length > 0 && (

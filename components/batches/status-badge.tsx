@@ -10,7 +10,7 @@ const LOOKS: Record<BatchStatus, { tone: Tone; icon: IconName }> = {
   incubating: { tone: 'primary', icon: 'egg' },
   lockdown: { tone: 'accent', icon: 'lock' },
   hatching: { tone: 'warning', icon: 'chick' },
-  brooding: { tone: 'warning', icon: 'sun' },
+  brooding: { tone: 'warning', icon: 'lamp' },
   finished: { tone: 'neutral', icon: 'check' },
   abandoned: { tone: 'danger', icon: 'slash' },
 };

@@ -45,7 +45,7 @@ export function Welcome({ onStartBatch, onStartBrooder }: WelcomeProps): ReactEl
           onPress={() => navigation.navigate('Guide', { guideId: 'choosing-eggs' })}
         />
         <ListRow
-          icon="chick"
+          icon="lamp"
           tone="warning"
           title="Bought chicks?"
           hint="Plan their first six weeks"

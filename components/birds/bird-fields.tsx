@@ -86,7 +86,7 @@ export function BirdFields({ control, preview }: BirdFieldsProps): ReactElement 
           />
         </View>
       </SectionCard>
-      <SectionCard title="Brooder" icon="sun" tone="warning">
+      <SectionCard title="Brooder" icon="lamp" tone="warning">
         <View className={PAIRS}>
           <NumberField {...degrees} name="brooderStartTempC" label="First week" />
           <NumberField {...degrees} name="brooderDropC" label="Weekly drop" />

@@ -41,7 +41,7 @@ export function PresetSheet({ bird, onClose }: PresetSheetProps): ReactElement {
         <FigureBox {...heat} label="Forced air" value={format.degrees(tempByType.forcedAir)} />
         <FigureBox {...heat} label="Still air" value={format.degrees(tempByType.stillAir)} />
         <FigureBox {...damp} label="Humidity" value={bird.humidityIncubation} />
-        <FigureBox {...damp} label="At lockdown" value={bird.humidityLockdown} />
+        <FigureBox {...damp} tone="accent" label="At lockdown" value={bird.humidityLockdown} />
       </TileGrid>
       <View className="gap-2">
         <DetailRow label="Candling days" value={candlingDays.join(', ') || 'None'} />

@@ -51,8 +51,7 @@ export function BrooderActions({ brooder, batch }: BrooderActionsProps): ReactEl
         {batch && (
           <ListRow
             icon="file-text"
-            tone="info"
-            title="Hatch report"
+            title="View report"
             onPress={() => navigation.navigate('Report', { batchId: batch.id })}
           />
         )}
@@ -65,12 +64,7 @@ export function BrooderActions({ brooder, batch }: BrooderActionsProps): ReactEl
             onPress={() => navigation.navigate('Batch', { batchId: batch.id, tab: 'money' })}
           />
         )}
-        <ListRow
-          icon="edit-2"
-          tone="neutral"
-          title="Edit brooder"
-          onPress={() => setSheet('edit')}
-        />
+        <ListRow icon="edit-2" title="Edit brooder" onPress={() => setSheet('edit')} />
         <ListRow icon={icon} title={label} onPress={() => setSheet('switch')} />
         <ListRow icon="trash-2" title="Delete brooder" danger onPress={() => setSheet('delete')} />
       </RowGroup>

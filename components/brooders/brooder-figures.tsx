@@ -15,8 +15,13 @@ export function BrooderFigures({ brooder }: BrooderFiguresProps): ReactElement {
   const survival = survivalOf(brooder);
   return (
     <>
-      <FigureBox label="Chicks" value={count(survival.part)} unit={`of ${count(survival.whole)}`} />
-      <FigureBox label="Survival" tone="primary" value={percent(survival.percent)} />
+      <FigureBox
+        label="Chicks"
+        tone="primary"
+        value={count(survival.part)}
+        unit={`of ${count(survival.whole)}`}
+      />
+      <FigureBox label="Survival" tone="info" value={percent(survival.percent)} />
     </>
   );
 }

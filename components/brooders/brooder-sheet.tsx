@@ -59,7 +59,7 @@ export default function BrooderSheet({ batch, brooder, onClose }: BrooderSheetPr
   return (
     <FormSheet
       form={form}
-      icon="chick"
+      icon="lamp"
       tone="warning"
       title={brooder ? 'Edit brooder' : newTitle}
       subtitle={batch ? batchTitle(batch) : 'Weekly heat targets and a daily check'}

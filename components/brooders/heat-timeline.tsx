@@ -26,7 +26,7 @@ export function HeatTimeline({ brooder, onGuide }: HeatTimelineProps): ReactElem
     <SectionCard
       title="Heat plan"
       subtitle={`Down ${format.temperatureStep(brooder.bird.brooderDropC)} a week`}
-      icon="sun"
+      icon="lamp"
       tone="warning"
       action={{ label: 'Guide', onPress: onGuide }}
     >

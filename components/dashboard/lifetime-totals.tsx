@@ -28,10 +28,15 @@ export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactE
         className="gap-1"
       />
       <TileGrid className="gap-3">
-        <MetricTile label="Revenue" icon="arrow-down-left" value={format.money(revenue)} />
-        <MetricTile label="Cost" icon="arrow-up-right" tone="danger" value={format.money(cost)} />
-        <MetricTile label="Eggs set" icon="egg" tone="warning" value={format.count(eggsSet)} />
-        <MetricTile label="ROI" icon="percent" tone="info" value={format.percent(roiPercent)} />
+        <MetricTile
+          label="Revenue"
+          icon="arrow-down-left"
+          tone="info"
+          value={format.money(revenue)}
+        />
+        <MetricTile label="Cost" icon="arrow-up-right" tone="warning" value={format.money(cost)} />
+        <MetricTile label="Eggs set" icon="egg" value={format.count(eggsSet)} />
+        <MetricTile label="ROI" icon="percent" tone="accent" value={format.percent(roiPercent)} />
       </TileGrid>
     </View>
   );

@@ -4,9 +4,9 @@ import type { Tone } from '@/constants/palette';
 
 export const STAGE_LOOKS: Record<StageName, { icon: IconName; tone: Tone }> = {
   Setting: { icon: 'egg', tone: 'primary' },
-  Incubating: { icon: 'thermometer', tone: 'info' },
-  Candling: { icon: 'sun', tone: 'warning' },
+  Incubating: { icon: 'thermometer', tone: 'primary' },
+  Candling: { icon: 'sun', tone: 'info' },
   Lockdown: { icon: 'lock', tone: 'accent' },
-  Hatch: { icon: 'chick', tone: 'primary' },
-  Brooding: { icon: 'home', tone: 'warning' },
+  Hatch: { icon: 'chick', tone: 'warning' },
+  Brooding: { icon: 'lamp', tone: 'warning' },
 };

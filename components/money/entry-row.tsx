@@ -26,11 +26,15 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
   return (
     <ListRow
       icon={sale ? 'arrow-down-left' : 'arrow-up-right'}
-      tone={sale ? 'primary' : 'warning'}
+      tone={sale ? 'info' : 'warning'}
       title={MONEY_KIND_NAMES[kind]}
       hint={details.filter(Boolean).join(' · ')}
       trailing={
-        <Text variant="mono" tone={sale ? 'primary' : undefined} className="max-w-[45%] text-right">
+        <Text
+          variant="strong"
+          tone={sale ? 'primary' : undefined}
+          className="max-w-[45%] text-right"
+        >
           {format.signedMoney(sale ? amount : -amount)}
         </Text>
       }

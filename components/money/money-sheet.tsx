@@ -79,7 +79,7 @@ export default function MoneySheet({ batch, side, entry, onClose }: MoneySheetPr
       title={`${entry ? 'Edit' : 'Add'} ${side}`}
       subtitle={batchTitle(batch)}
       icon={side === 'sale' ? 'arrow-down-left' : 'arrow-up-right'}
-      tone={side === 'sale' ? 'primary' : 'warning'}
+      tone={side === 'sale' ? 'info' : 'warning'}
       submitLabel={`Save ${side}`}
       onSubmit={save}
       onClose={onClose}

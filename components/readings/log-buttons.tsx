@@ -16,11 +16,11 @@ export function LogButtons({ batchId, hasLoggerData, onWeigh }: LogButtonsProps)
   const look = { variant: 'outline', size: 'sm', className: 'max-w-full grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {onWeigh && <Button {...look} label="Weigh eggs" icon="egg" onPress={onWeigh} />}
+      {onWeigh && <Button {...look} label="Weigh eggs" icon="scales" onPress={onWeigh} />}
       <Button
         {...look}
         label={hasLoggerData ? 'Import logger file or remove data' : 'Import logger file'}
-        icon="upload"
+        icon="download"
         onPress={() => navigation.navigate('Import', { kind: 'logger', batchId })}
       />
     </View>

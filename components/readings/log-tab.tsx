@@ -27,7 +27,7 @@ type LogView = 'readings' | 'weights';
 
 const VIEWS: Option<LogView>[] = [
   { value: 'readings', label: 'Readings', icon: 'thermometer' },
-  { value: 'weights', label: 'Egg weights', icon: 'egg' },
+  { value: 'weights', label: 'Egg weights', icon: 'scales' },
 ];
 
 type OpenSheet = { kind: 'reading'; reading: Reading } | { kind: 'weighing'; weighing?: Weighing };

@@ -28,14 +28,14 @@ export function BrooderButton({ batch }: BrooderButtonProps): ReactElement | nul
       {brooderId ? (
         <Button
           label="Open brooder"
-          icon="chick"
+          icon="lamp"
           variant="soft"
           onPress={() => navigation.navigate('Brooder', { brooderId })}
         />
       ) : (
         <Button
           label="Move to brooder"
-          icon="chick"
+          icon="lamp"
           variant={grownUp ? 'outline' : 'primary'}
           onPress={() => setMoving(true)}
         />

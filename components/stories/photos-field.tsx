@@ -74,7 +74,7 @@ export function PhotosField({ form }: PhotosFieldProps): ReactElement {
     <Field
       label="Photos"
       aside={`${photos.length} / ${STORY_LIMITS.photos}`}
-      hint="Where a photo was taken is never shared."
+      hint="A photo’s location is never shared."
       error={error ?? undefined}
     >
       {photos.length > 0 && (

@@ -53,7 +53,7 @@ export function StoryCard({ story }: StoryCardProps): ReactElement {
             label={`${format.count(summary.hatched)} of ${format.count(summary.eggsSet)} hatched`}
           />
           {summary.roi !== null && (
-            <Badge tone="info" label={`ROI ${format.percent(summary.roi)}`} />
+            <Badge tone="accent" label={`ROI ${format.percent(summary.roi)}`} />
           )}
         </View>
       )}

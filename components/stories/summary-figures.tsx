@@ -25,7 +25,7 @@ export function SummaryFigures({
         className={width}
       />
       {roi !== null && (
-        <FigureBox label="ROI" value={format.percent(roi)} tone="info" className={width} />
+        <FigureBox label="ROI" value={format.percent(roi)} tone="accent" className={width} />
       )}
     </TileGrid>
   );

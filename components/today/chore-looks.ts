@@ -5,8 +5,8 @@ import type { ChoreKind } from '@/lib/schedule/chores';
 export const CHORE_LOOKS: Record<ChoreKind, { icon: IconName; tone: Tone }> = {
   turn: { icon: 'rotate-cw', tone: 'primary' },
   candle: { icon: 'sun', tone: 'info' },
-  weigh: { icon: 'trending-down', tone: 'info' },
+  weigh: { icon: 'scales', tone: 'info' },
   lockdown: { icon: 'lock', tone: 'accent' },
   hatch: { icon: 'chick', tone: 'warning' },
-  brooderCheck: { icon: 'thermometer', tone: 'warning' },
+  brooderCheck: { icon: 'lamp', tone: 'warning' },
 };

@@ -26,7 +26,7 @@ export default function IncubatorReadingSheet({
   const inChosen = machines.get(chosen);
   if (machines.size === 1) return <ReadingSheet batches={started} onClose={onClose} />;
   return (
-    <Sheet title="Log readings" subtitle="Choose an incubator" icon="thermometer" onClose={onClose}>
+    <Sheet title="Log reading" subtitle="Choose an incubator" icon="thermometer" onClose={onClose}>
       <RowGroup>
         {[...machines].map(([id, inside]) => (
           <ListRow

@@ -1,26 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/icon';
+import { CHORE_LOOKS } from '@/components/today/chore-looks';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/constants/palette';
 import { useFormat } from '@/context/format-context';
 import { useToday } from '@/context/today-context';
 import { useRunningFarm } from '@/hooks/use-agenda';
 import { cn } from '@/lib/class-names';
-import type { ChoreKind } from '@/lib/schedule/chores';
 import type { Task } from '@/lib/today/agenda';
 import { taskWords } from '@/lib/today/task-words';
-
-const LOOKS: Record<ChoreKind, { icon: IconName; tone: Tone }> = {
-  turn: { icon: 'rotate-cw', tone: 'primary' },
-  candle: { icon: 'sun', tone: 'info' },
-  weigh: { icon: 'trending-down', tone: 'info' },
-  lockdown: { icon: 'lock', tone: 'accent' },
-  hatch: { icon: 'chick', tone: 'warning' },
-  brooderCheck: { icon: 'thermometer', tone: 'warning' },
-};
 
 const row = 'min-h-12 flex-1 flex-row items-center gap-3 rounded-xl py-1';
 
@@ -38,7 +27,7 @@ export function TaskRow({ task, hint, mark, children, ...press }: TaskRowProps):
   const words = taskWords(task, { ...useRunningFarm(), today: useToday(), format: useFormat() });
   const content = (
     <>
-      <IconTile size="sm" {...LOOKS[task.kind]} />
+      <IconTile size="sm" {...CHORE_LOOKS[task.kind]} />
       <View className="flex-1">
         <Text
           variant="label"

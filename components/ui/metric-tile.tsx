@@ -9,8 +9,7 @@ import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/context/theme-context';
 import { cn } from '@/lib/class-names';
 
-const LONG_FIGURE = 8;
-const DIGIT_WIDTH = { short: 13, long: 10 };
+const DIGIT_WIDTH = 11;
 const SIDE_PADDING = 30;
 
 interface MetricTileProps {
@@ -33,13 +32,12 @@ export function MetricTile({
 }: MetricTileProps): ReactElement {
   const stripe = usePalette()[`${tone}-tint`];
   const { fontScale } = useWindowDimensions();
-  const length = value.length > LONG_FIGURE ? 'long' : 'short';
   return (
     <Card
       role="group"
       aria-label={label}
       className={cn('grow basis-2/5 gap-1 overflow-hidden p-3 pl-4', className)}
-      style={{ minWidth: value.length * DIGIT_WIDTH[length] * fontScale + SIDE_PADDING }}
+      style={{ minWidth: value.length * DIGIT_WIDTH * fontScale + SIDE_PADDING }}
     >
       <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
       <View className="flex-row items-center gap-1">
@@ -48,7 +46,7 @@ export function MetricTile({
         </Text>
         <IconTile icon={icon} tone={tone} size="sm" />
       </View>
-      <Text variant="figure" className={cn(length === 'long' && 'text-lg leading-8')}>
+      <Text variant="figure" className="text-xl">
         {value}
       </Text>
       {caption ? <Text variant="caption">{caption}</Text> : null}

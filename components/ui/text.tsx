@@ -20,7 +20,6 @@ const textLook = cva('text-foreground', {
       muted: 'text-sm text-muted-foreground',
       caption: 'text-xs text-muted-foreground',
       overline: 'text-xs font-bold uppercase tracking-wider text-muted-foreground',
-      mono: 'font-mono text-sm font-bold',
     },
   },
   defaultVariants: { variant: 'body' },

@@ -64,8 +64,8 @@ function WeighingForm({
   return (
     <FormSheet
       form={form}
-      icon="egg"
-      tone="accent"
+      icon="scales"
+      tone="info"
       title={weighing ? 'Edit weighing' : 'Weigh eggs'}
       subtitle={batchTitle(batch)}
       submitLabel="Save weights"

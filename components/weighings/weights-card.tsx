@@ -36,8 +36,8 @@ export function WeightsCard({ batch, weighings, onWeigh }: WeightsCardProps): Re
     outlook && latest && daysBetween(batch.setDate, dateOf(latest.at)) > outlook.daysIn;
   return (
     <SectionCard
-      icon="egg"
-      tone="accent"
+      icon="scales"
+      tone="info"
       title="Egg weights"
       subtitle={`Aim to lose ${fieldText(batch.bird.weightLossPercent)} % by full term`}
     >
