@@ -7,10 +7,10 @@ import { RowGroup } from '@/components/ui/row-group';
 import { notify } from '@/components/ui/toast';
 import { useFarmStore } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
-import type { CalendarDate } from '@/lib/dates/calendar';
 import { failureMessage } from '@/lib/errors';
-import { removeBatches, updateBatch } from '@/lib/farm/edits';
+import { removeBatches } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
+import { abandonBatch, resumeBatch } from '@/lib/outcomes/endings';
 import type { Batch } from '@/lib/records/batch';
 import { isRunning } from '@/lib/schedule/status';
 
@@ -25,12 +25,10 @@ export function EndingRows({ batch }: EndingRowsProps): ReactElement {
   const [question, setQuestion] = useState<'abandon' | 'delete' | null>(null);
   const asking = { subtitle: batchTitle(batch), onClose: () => setQuestion(null) };
 
-  function setAbandoned(abandonedOn: CalendarDate | undefined): Promise<void> {
-    return store.change((farm) => updateBatch(farm, batch.id, () => ({ abandonedOn })));
-  }
-
   function resume(): void {
-    setAbandoned(undefined).catch((error: unknown) => notify.error(failureMessage(error)));
+    store
+      .change((farm) => resumeBatch(farm, batch.id))
+      .catch((error: unknown) => notify.error(failureMessage(error)));
   }
 
   async function remove(): Promise<void> {
@@ -68,7 +66,7 @@ export function EndingRows({ batch }: EndingRowsProps): ReactElement {
           title="Abandon this batch?"
           body="Its reminders stop and it moves to Finished. Its records and costs are kept, and you can resume it later."
           confirmLabel="Abandon"
-          onConfirm={() => setAbandoned(today)}
+          onConfirm={() => store.change((farm) => abandonBatch(farm, batch.id, today))}
         />
       )}
       {question === 'delete' && (

@@ -50,6 +50,11 @@ export function saveIncubator(farm: Farm, incubator: Incubator, keepTargets = fa
   };
 }
 
+/** For a batch that was not running while its incubator or hatcher changed. */
+export function caughtUp(batch: Batch, incubators: readonly Incubator[]): Batch {
+  return incubators.reduce((latest, machine) => following(latest, machine, false), batch);
+}
+
 export function removeIncubator(farm: Farm, machineId: string): Farm {
   if (farm.batches.some((batch) => usesMachine(batch, machineId))) {
     throw new KeeperError('This incubator has batches, so it can only be archived.');

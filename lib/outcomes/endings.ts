@@ -1,5 +1,7 @@
+import type { CalendarDate } from '@/lib/dates/calendar';
 import { updateBatch } from '@/lib/farm/edits';
 import { type OutcomeCounts, outcomeTotal, takenOut } from '@/lib/hatch/counts';
+import { caughtUp } from '@/lib/incubators/machines';
 import type { OutcomeDraft } from '@/lib/outcomes/outcome-form';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
@@ -17,6 +19,16 @@ export function withoutOutcome(farm: Farm, batchId: string): Farm {
     ...updateBatch(farm, batchId, () => ({ outcome: undefined })),
     brooders: farm.brooders.filter((brooder) => brooder.batchId !== batchId),
   };
+}
+
+export function abandonBatch(farm: Farm, batchId: string, abandonedOn: CalendarDate): Farm {
+  return updateBatch(farm, batchId, () => ({ abandonedOn }));
+}
+
+export function resumeBatch(farm: Farm, batchId: string): Farm {
+  return updateBatch(farm, batchId, (batch) =>
+    caughtUp({ ...batch, abandonedOn: undefined }, farm.incubators),
+  );
 }
 
 /** "20 of 24 eggs counted." */

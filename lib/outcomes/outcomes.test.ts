@@ -2,11 +2,12 @@ import fc from 'fast-check';
 
 import { candlingForm } from '@/lib/candlings/candling-form';
 import { farmProblem } from '@/lib/farm/integrity';
-import { withoutOutcome } from '@/lib/outcomes/endings';
+import { saveIncubator } from '@/lib/incubators/machines';
+import { abandonBatch, resumeBatch, withoutOutcome } from '@/lib/outcomes/endings';
 import { outcomeForm, outcomeValues } from '@/lib/outcomes/outcome-form';
 import { standingOf, waitingAdvice } from '@/lib/outcomes/standing';
 import { createFormat } from '@/lib/units/format';
-import { aBatch, aBrooder, aFarm, anOutcome } from '@/test/support/farm-builder';
+import { aBatch, aBrooder, aFarm, anIncubator, anOutcome } from '@/test/support/farm-builder';
 
 const format = createFormat({ unit: 'C', locale: 'en-GB', currency: 'GBP', decimalMark: '.' });
 const today = '2027-03-22';
@@ -102,4 +103,24 @@ test('a batch abandoned before its set date has no day to name', () => {
   expect(standingOf(aBatch({ abandonedOn: '2027-02-27' }), today, format).headline).toBe(
     'Never set',
   );
+});
+
+test('a resumed batch takes up what changed on its incubator meanwhile', () => {
+  const machine = anIncubator({ type: 'stillAir', autoTurn: true });
+  const batch = aBatch({
+    incubator: { id: machine.id, type: 'stillAir', autoTurn: true },
+    overrides: { tempC: 38.6, incubationDays: 22 },
+  });
+  const farm = aFarm({ incubators: [machine], batches: [batch] });
+  const refitted = { ...machine, type: 'forcedAir' as const, autoTurn: false };
+  const meanwhile = saveIncubator(abandonBatch(farm, batch.id, '2027-03-05'), refitted);
+
+  expect(resumeBatch(meanwhile, batch.id).batches).toEqual([
+    {
+      ...batch,
+      incubator: { id: machine.id, type: 'forcedAir', autoTurn: false },
+      overrides: { incubationDays: 22 },
+    },
+  ]);
+  expect(resumeBatch(abandonBatch(farm, batch.id, '2027-03-05'), batch.id)).toEqual(farm);
 });
