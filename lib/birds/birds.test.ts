@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import { birdForm, birdValues, previewBird } from '@/lib/birds/bird-form';
 import { removeBird, searchBirds } from '@/lib/birds/catalogue';
 import { birdCautions, typeCaution } from '@/lib/birds/cautions';
+import { SYNONYMS } from '@/lib/birds/other-names';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
+import { birdNamed } from '@/lib/past-hatches/matching';
 import { birdSchema } from '@/lib/records/bird';
 import { createFormat } from '@/lib/units/format';
 import { aBatch, aBrooder, aFarm, preset } from '@/test/support/farm-builder';
@@ -69,6 +71,13 @@ test('a custom bird can be deleted only while no batch or brooder uses it', () =
 test('birds are found by their everyday names', () => {
   const found = ['Coturnix', 'budgie', 'geese'].map((word) => searchBirds(PRESET_BIRDS, word));
   expect(found).toEqual([[preset('japanese-quail')], [preset('budgerigar')], [preset('goose')]]);
+});
+
+test.each(Object.entries(SYNONYMS))('search and import know the other names of %s', (id, names) => {
+  for (const name of names) {
+    expect(searchBirds(PRESET_BIRDS, name)).toContainEqual(preset(id));
+    expect(birdNamed(PRESET_BIRDS, name)?.id).toBe(id);
+  }
 });
 
 test('cautions follow the bird and the type, and spare a keeper of chickens', () => {

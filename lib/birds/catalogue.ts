@@ -1,21 +1,10 @@
+import { RELATED_NAMES, SYNONYMS } from '@/lib/birds/other-names';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
 import { KeeperError } from '@/lib/errors';
 import { withoutRecord } from '@/lib/farm/edits';
 import type { Bird } from '@/lib/records/bird';
 import type { Farm } from '@/lib/records/farm';
 import { matchesSearch } from '@/lib/text';
-
-// What else keepers call the presets.
-const OTHER_NAMES: Record<string, string> = {
-  chicken: 'chickens hen bantam',
-  'japanese-quail': 'coturnix',
-  'button-quail': 'Chinese painted king',
-  duck: 'ducks mallard pekin',
-  goose: 'geese',
-  guinea: 'guineafowl',
-  peafowl: 'peacock peahen',
-  budgerigar: 'budgie parakeet',
-};
 
 /** The keeper's own birds, then the presets. */
 export function allBirds(custom: readonly Bird[]): Bird[] {
@@ -24,7 +13,7 @@ export function allBirds(custom: readonly Bird[]): Bird[] {
 
 export function searchBirds(birds: readonly Bird[], query: string): Bird[] {
   return birds.filter(({ id, name, group }) =>
-    matchesSearch(query, [name, group, OTHER_NAMES[id]]),
+    matchesSearch(query, [name, group, SYNONYMS[id]?.join(' '), RELATED_NAMES[id]]),
   );
 }
 

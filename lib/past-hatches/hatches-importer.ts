@@ -1,3 +1,4 @@
+import { allBirds } from '@/lib/birds/catalogue';
 import { cellText, quoted } from '@/lib/csv/cell-text';
 import type { Row } from '@/lib/csv/slices';
 import {
@@ -16,7 +17,7 @@ import { batchFromRow, type Stamps } from '@/lib/past-hatches/batch-from-row';
 import { describeHatches } from '@/lib/past-hatches/describe';
 import { countFields } from '@/lib/past-hatches/fields';
 import { type HatchLayout, HatchRow } from '@/lib/past-hatches/hatch-row';
-import { birdNamed, knownBirds, matchId, newIncubator } from '@/lib/past-hatches/matching';
+import { birdNamed, matchId, newIncubator } from '@/lib/past-hatches/matching';
 import {
   chosenColumns,
   decimalMarks,
@@ -87,7 +88,7 @@ class BatchMaker {
 
   /** Undefined when the row's bird is to be left out. */
   make(row: HatchRow): Batch | undefined {
-    const birds = knownBirds(this.destination.farm);
+    const birds = allBirds(this.destination.farm.birds);
     const answer = this.values[matchId('bird', row.cell('bird'))];
     const bird = birds.find(({ id }) => id === answer);
     if (!bird) return undefined;

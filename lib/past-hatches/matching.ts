@@ -1,8 +1,7 @@
-import { PRESET_BIRDS } from '@/lib/birds/presets';
+import { SYNONYMS } from '@/lib/birds/other-names';
 import { cellText, plainWords, quoted } from '@/lib/csv/cell-text';
 import type { Question } from '@/lib/import/importer';
 import type { Bird } from '@/lib/records/bird';
-import type { Farm } from '@/lib/records/farm';
 import type { Incubator } from '@/lib/records/incubator';
 import {
   INCUBATOR_TYPE_NAMES,
@@ -13,19 +12,6 @@ import {
 import { nameKey } from '@/lib/text';
 
 const UNNAMED_INCUBATOR = 'Earlier incubator';
-
-/** Other names for a preset, by its id. Plain "quail" could be any of three, so it is asked. */
-const OTHER_NAMES: Record<string, RegExp> = {
-  chicken: /^(hen|chook)s?$/,
-  'japanese-quail': /^coturnix( quails?)?$/,
-  'bobwhite-quail': /^bobwhites?$/,
-  'muscovy-duck': /^muscov(y|ies)$/,
-  goose: /^geese$/,
-  guinea: /^guinea ?fowls?$/,
-  peafowl: /^pea(cock|hen)s?$/,
-  budgerigar: /^budgies?$/,
-  canary: /^canaries$/,
-};
 
 /** Spellings of one name share a key, whatever their case, accents or punctuation. */
 function matchKey(name: string): string {
@@ -43,17 +29,14 @@ export function matchId(subject: 'bird' | 'incubator', cell: string): string {
   return `${subject}:${nameKey(cellText(cell))}`;
 }
 
-export function knownBirds(farm: Farm): Bird[] {
-  return [...PRESET_BIRDS, ...farm.birds];
-}
-
 export function birdNamed(birds: readonly Bird[], name: string): Bird | undefined {
   const key = matchKey(name);
+  const singular = key.replace(/s$/, '');
   return (
     named(birds, name) ??
-    named(birds, key.replace(/s$/, '')) ??
+    named(birds, singular) ??
     named(birds, key.replace(/es$/, '')) ??
-    birds.find(({ id }) => OTHER_NAMES[id]?.test(key))
+    birds.find(({ id }) => SYNONYMS[id]?.some((other) => other === key || other === singular))
   );
 }
 

@@ -1,3 +1,4 @@
+import { allBirds } from '@/lib/birds/catalogue';
 import { cellText, quoted } from '@/lib/csv/cell-text';
 import { isWrittenDate } from '@/lib/csv/date-cells';
 import { findDateOrder } from '@/lib/csv/date-order';
@@ -15,7 +16,7 @@ import {
   MONEY_FIELDS,
   recogniseFields,
 } from '@/lib/past-hatches/fields';
-import { birdQuestion, incubatorQuestion, knownBirds, matchId } from '@/lib/past-hatches/matching';
+import { birdQuestion, incubatorQuestion, matchId } from '@/lib/past-hatches/matching';
 import type { Farm } from '@/lib/records/farm';
 import type { DecimalMark } from '@/lib/units/number-text';
 
@@ -118,7 +119,7 @@ export function hatchQuestions(sheet: HatchSheet, farm: Farm, answers: Answers):
   }
 
   const dates = [columns.setDate, columns.hatchedOn].flatMap((index) => cellsAt(sheet.rows, index));
-  const birds = knownBirds(farm);
+  const birds = allBirds(farm.birds);
   const rest = [
     dateOrderQuestion(findDateOrder(dates, false)),
     ...markQuestions(sheet, columns),
