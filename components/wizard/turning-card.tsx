@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { BatchEditor } from '@/components/wizard/use-batch-editor';
-import { furtherTurningTimes } from '@/lib/batches/turning-times';
+import { allTurningTimes, furtherTurningTimes } from '@/lib/reminders/turning-times';
 
 interface TurningCardProps {
   editor: BatchEditor;
@@ -15,15 +15,16 @@ interface TurningCardProps {
 
 /** Offers further turning reminders for a hand-turned batch, until Settings has some. */
 export function TurningCard({ editor }: TurningCardProps): ReactElement {
-  const { reminderTime, turningTimes: kept } = editor.context.farm.settings;
+  const { settings } = editor.context.farm;
+  const { reminderTime } = settings;
   const times = editor.values.turningTimes;
 
-  if (kept.length > 0) {
+  if (settings.turningTimes.length > 0) {
     return (
       <Card className="p-0">
         <ListRow
           icon="refresh-cw"
-          title={`Turn at ${[reminderTime, ...kept].sort().join(', ')}`}
+          title={`Turn at ${allTurningTimes(settings).join(', ')}`}
           hint="You can change these times in Settings."
         />
       </Card>

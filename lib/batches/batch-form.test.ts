@@ -5,10 +5,10 @@ import { blankValues, dropsOverrides, editValues, repeatValues } from '@/lib/bat
 import { earlierLabels } from '@/lib/batches/labels';
 import { saveBatch } from '@/lib/batches/save-batch';
 import { targetsForm, targetValues } from '@/lib/batches/targets-form';
-import { furtherTurningTimes } from '@/lib/batches/turning-times';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
 import { shiftDate } from '@/lib/dates/calendar';
 import { INCUBATOR_TYPES } from '@/lib/records/kinds';
+import { furtherTurningTimes } from '@/lib/reminders/turning-times';
 import { planOf } from '@/lib/schedule/plan';
 import { createFormat } from '@/lib/units/format';
 import {

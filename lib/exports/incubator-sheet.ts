@@ -6,13 +6,13 @@ import { printedPage, printedTable } from '@/lib/print/page';
 import { type DayMarker, type PlannedDay, plannedDays } from '@/lib/readings/day-table';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
+import { turnsADay } from '@/lib/reminders/turning-times';
 import { planOf } from '@/lib/schedule/plan';
 import { hatchWindow } from '@/lib/schedule/status';
 import type { PrintedDocument } from '@/lib/services/printer';
 import { counted } from '@/lib/text';
 import type { Format } from '@/lib/units/format';
 
-const FEWEST_TURNS = 3;
 const BOX = html`<i class="box"></i>`;
 const JOBS: Partial<Record<DayMarker, string>> = {
   candle: 'Candle',
@@ -48,10 +48,7 @@ export function incubatorSheet(
   { incubators, settings }: Farm,
   format: Format,
 ): PrintedDocument {
-  const turns = Array.from(
-    { length: Math.max(FEWEST_TURNS, settings.turningTimes.length + 1) },
-    () => BOX,
-  );
+  const turns = Array.from({ length: turnsADay(settings) }, () => BOX);
   const turning = { hand: html`${turns}`, auto: html`${BOX} Turner on`, off: 'Do not turn' };
   const row = (planned: PlannedDay): (Html | string)[] => [
     html`<b>${planned.day}</b>`,

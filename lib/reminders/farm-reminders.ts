@@ -4,6 +4,7 @@ import type { Farm } from '@/lib/records/farm';
 import type { Settings } from '@/lib/records/settings';
 import { batchAdvice, brooderAdvice } from '@/lib/reminders/advice';
 import { isCritical, type Reminder } from '@/lib/reminders/reminder';
+import { allTurningTimes } from '@/lib/reminders/turning-times';
 import { batchChores, brooderChores, type Chore } from '@/lib/schedule/chores';
 import { isRunning } from '@/lib/schedule/status';
 import type { Region } from '@/lib/services/region';
@@ -16,14 +17,11 @@ interface Source extends Pick<Reminder, 'id' | 'target' | 'subject'> {
   adviceFor(chore: Chore): string;
 }
 
-function timesOf(
-  chore: Chore,
-  { enabledKinds, reminderTime, turningTimes }: Settings,
-): ClockTime[] {
+function timesOf(chore: Chore, settings: Settings): ClockTime[] {
   // Weighing takes the place of candling for eggs too dark to see into, and shares its switch.
-  if (!enabledKinds.includes(chore.kind === 'weigh' ? 'candle' : chore.kind)) return [];
+  if (!settings.enabledKinds.includes(chore.kind === 'weigh' ? 'candle' : chore.kind)) return [];
   if (isCritical(chore)) return [CRITICAL_TIME];
-  return chore.kind === 'turn' ? [...new Set([reminderTime, ...turningTimes])] : [reminderTime];
+  return chore.kind === 'turn' ? allTurningTimes(settings) : [settings.reminderTime];
 }
 
 function remindersOf(source: Source, settings: Settings, now: Date): Reminder[] {

@@ -2,9 +2,8 @@ import { type CalendarDate, dateOf, type Moment, timeOf } from '@/lib/dates/cale
 import { relativeDay } from '@/lib/dates/format';
 import type { LogsByBatch } from '@/lib/records/farm';
 import type { Settings } from '@/lib/records/settings';
+import { turnsADay } from '@/lib/reminders/turning-times';
 import type { TurnTask } from '@/lib/today/agenda';
-
-const FEWEST_TURNS = 3;
 
 export interface TurnTally {
   count: number;
@@ -15,12 +14,12 @@ export interface TurnTally {
 export function turnTally(
   { batches, date }: TurnTask,
   turns: LogsByBatch<'turns'>,
-  { reminderTime, turningTimes }: Settings,
+  settings: Settings,
 ): TurnTally {
   const logs = batches.map(({ id }) => turns[id] ?? []);
   return {
     count: Math.max(...logs.map((log) => log.filter((at) => dateOf(at) === date).length)),
-    goal: Math.max(FEWEST_TURNS, new Set([reminderTime, ...turningTimes]).size),
+    goal: turnsADay(settings),
     last: logs.flat().sort().at(-1),
   };
 }
