@@ -9,9 +9,9 @@ import { FigureBox } from '@/components/ui/figure-box';
 import { Sheet } from '@/components/ui/sheet';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useFormat } from '@/context/format-context';
-import { lockdownDayOf } from '@/lib/birds/catalogue';
 import { birdCautions, typeCaution } from '@/lib/birds/cautions';
 import type { Bird } from '@/lib/records/bird';
+import { lockdownDayOf } from '@/lib/schedule/plan';
 
 interface PresetSheetProps {
   bird: Bird;

@@ -12,7 +12,7 @@ import { useFormat } from '@/context/format-context';
 import { useServices } from '@/context/services-context';
 import { useToday } from '@/context/today-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { eggsBefore, eggsCandled } from '@/lib/candlings/candling-days';
+import { eggsBefore } from '@/lib/candlings/candling-days';
 import {
   candlingCountProblem,
   candlingFields,
@@ -21,6 +21,7 @@ import {
 } from '@/lib/candlings/candling-form';
 import { updateBatch, withoutRecord, withRecord } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
+import { eggsCandled } from '@/lib/hatch/counts';
 import type { Batch, Candling } from '@/lib/records/batch';
 import { counted } from '@/lib/text';
 

@@ -7,8 +7,9 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useToday } from '@/context/today-context';
-import { candlingsToDo, inDayOrder } from '@/lib/candlings/candling-days';
+import { candlingsToDo } from '@/lib/candlings/candling-days';
 import { relativeDay, weekdayDate } from '@/lib/dates/format';
+import { inDayOrder } from '@/lib/hatch/counts';
 import type { Batch, Candling } from '@/lib/records/batch';
 
 const CandlingSheet = lazy(() => import('@/components/candlings/candling-sheet'));

@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
-import { lockdownDayOf } from '@/lib/birds/catalogue';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
 import { decimalField, nameField, temperatureField, wholeField } from '@/lib/forms/fields';
 import type { Bird } from '@/lib/records/bird';
 import { LIMITS } from '@/lib/records/kinds';
+import { lockdownDayOf } from '@/lib/schedule/plan';
 import { nameKey } from '@/lib/text';
 import type { Format } from '@/lib/units/format';
 import { shownStep } from '@/lib/units/temperature';
 
 const BROODER_TEMP_C = { min: 15, max: 40 };
 const WEEKLY_DROP = { min: 0, max: 20 };
-const WEIGHT_LOSS = { min: 1, max: 40 };
 
 type Typed = Omit<Bird, 'id' | 'isCustom' | 'group' | 'chick' | 'tempByType' | 'brooderFloorC'>;
 
@@ -72,7 +71,7 @@ export function birdForm(
       stillAir: temperatureField(format, LIMITS.targetTempC),
       humidityIncubation: wholeField(format, LIMITS.humidity),
       humidityLockdown: wholeField(format, LIMITS.humidity),
-      weightLossPercent: decimalField(format, WEIGHT_LOSS, 1),
+      weightLossPercent: decimalField(format, LIMITS.weightLossPercent, 1),
       brooderStartTempC: temperatureField(format, BROODER_TEMP_C),
       brooderDropC: decimalField(format, WEEKLY_DROP, 1).transform(
         (step) => step / shownStep(1, format.unit),

@@ -31,7 +31,3 @@ export function removeBird(farm: Farm, birdId: string): Farm {
 export function presetOrChicken(presetId: string | undefined): Bird {
   return PRESET_BIRDS.reduce((found, bird) => (bird.id === presetId ? bird : found));
 }
-
-export function lockdownDayOf(bird: Pick<Bird, 'incubationDays' | 'lockdownDaysBefore'>): number {
-  return bird.incubationDays - bird.lockdownDaysBefore + 1;
-}

@@ -3,11 +3,10 @@ import { z } from 'zod';
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { withRecord } from '@/lib/farm/edits';
 import { dateSinceSetField, eggCountField, usualEntryDate } from '@/lib/forms/entry-fields';
-import { eggCountProblem } from '@/lib/hatch/counts';
+import { eggCountProblem, eggsCandled } from '@/lib/hatch/counts';
 import type { Batch, Candling } from '@/lib/records/batch';
 import { dateOfDay, dayOfDate } from '@/lib/schedule/plan';
 import type { Format } from '@/lib/units/format';
-import { eggsCandled } from '@/lib/candlings/candling-days';
 
 type CandlingValues = Record<'date' | 'fertile' | 'clear' | 'earlyDead', string>;
 

@@ -1,5 +1,5 @@
 import { longDate, weekdayDate } from '@/lib/dates/format';
-import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
+import { batchTitle, birdAndBreed, machineNames } from '@/lib/farm/names';
 import { pdfFileName } from '@/lib/print/file-name';
 import { html, type Html } from '@/lib/print/html';
 import { printedPage, printedTable } from '@/lib/print/page';
@@ -70,13 +70,10 @@ export function incubatorSheet(
     'Humidity',
     'Notes',
   ];
-  const machines = [batch.incubator, batch.hatcher].flatMap((machine) =>
-    machine ? incubatorName(incubators, machine.id) : [],
-  );
   const details = [
     ...(batch.name ? [birdAndBreed(batch)] : []),
     `${counted(batch.eggsSet, 'egg')} set ${longDate(batch.setDate)}`,
-    machines.join(', then '),
+    machineNames(incubators, batch),
     `Hatch expected ${hatchWindow(planOf(batch))}`,
   ];
   return {

@@ -31,3 +31,10 @@ export function listOfTitles(batches: readonly Batch[]): string {
 export function incubatorName(incubators: readonly Incubator[], id: string): string {
   return incubators.find((incubator) => incubator.id === id)?.name ?? '';
 }
+
+/** "Barn", or "Barn, then Hatcher". */
+export function machineNames(incubators: readonly Incubator[], batch: Batch): string {
+  return [batch.incubator, batch.hatcher]
+    .flatMap((machine) => (machine ? incubatorName(incubators, machine.id) : []))
+    .join(', then ');
+}

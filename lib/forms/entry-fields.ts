@@ -11,11 +11,9 @@ import type { Format } from '@/lib/units/format';
 
 // What the forms for a batch's readings, weighings, candlings and outcome have in common.
 
-export const EGG_COUNT = { min: 0, max: LIMITS.eggs.max };
-
 /** Blank means none. */
 export function eggCountField(format: Format): z.ZodType<number, string> {
-  return optionalField(wholeField(format, EGG_COUNT)).transform((count) => count ?? 0);
+  return optionalField(wholeField(format, LIMITS.eggCount)).transform((count) => count ?? 0);
 }
 
 export function dateSinceSetField(

@@ -8,6 +8,14 @@ import { sumOf } from '@/lib/units/rounding';
 type CandledEggs = Pick<Batch, 'eggsSet' | 'candlings'>;
 export type OutcomeCounts = Pick<Outcome, 'hatched' | 'pipped' | 'deadInShell' | 'clear'>;
 
+export function eggsCandled({ fertile, clear, earlyDead }: Candling): number {
+  return fertile + clear + earlyDead;
+}
+
+export function inDayOrder(candlings: readonly Candling[]): Candling[] {
+  return [...candlings].sort((a, b) => a.day - b.day);
+}
+
 export function takenOut(candlings: readonly Candling[]): { clear: number; earlyDead: number } {
   return {
     clear: sumOf(candlings, ({ clear }) => clear),
@@ -30,8 +38,9 @@ export function chicksLeft({ chicks, losses }: Pick<Brooder, 'chicks' | 'losses'
 
 function candlingProblem({ eggsSet, candlings }: CandledEggs): string | null {
   let left = eggsSet;
-  for (const { day, fertile, clear, earlyDead } of [...candlings].sort((a, b) => a.day - b.day)) {
-    const total = fertile + clear + earlyDead;
+  for (const candling of inDayOrder(candlings)) {
+    const { day, clear, earlyDead } = candling;
+    const total = eggsCandled(candling);
     if (total > left) {
       return `The day ${day} candling counts ${counted(total, 'egg')}, more than the ${left} in the incubator.`;
     }

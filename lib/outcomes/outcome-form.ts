@@ -3,8 +3,9 @@ import { z } from 'zod';
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { wholeField } from '@/lib/forms/fields';
 import { eggCountProblem, type OutcomeCounts, takenOut } from '@/lib/hatch/counts';
-import { dateSinceSetField, EGG_COUNT, eggCountField } from '@/lib/forms/entry-fields';
+import { dateSinceSetField, eggCountField } from '@/lib/forms/entry-fields';
 import type { Batch } from '@/lib/records/batch';
+import { LIMITS } from '@/lib/records/kinds';
 import { dayOfDate, planOf } from '@/lib/schedule/plan';
 import type { Format } from '@/lib/units/format';
 
@@ -28,7 +29,7 @@ export function outcomeForm(
 ): z.ZodType<OutcomeDraft, OutcomeValues> {
   return outcomeCountsForm(format)
     .extend({
-      hatched: wholeField(format, EGG_COUNT),
+      hatched: wholeField(format, LIMITS.eggCount),
       hatchedOn: dateSinceSetField(batch.setDate, today),
     })
     .superRefine((outcome, context) => {

@@ -44,7 +44,7 @@ export class HatchRow {
 
   count(
     field: Field,
-    { min, max }: { min: number; max: number } = { ...LIMITS.eggs, min: 0 },
+    { min, max }: { min: number; max: number } = LIMITS.eggCount,
   ): number | undefined {
     // Eggs are whole, so where the file shows no decimal mark "1,200" and "1.200" are both 1200.
     const value = this.number(field, this.cell(field).includes(',') ? '.' : ',');

@@ -18,7 +18,7 @@ export const birdSchema = z.strictObject({
   humidityIncubation: humidity,
   humidityLockdown: humidity,
   /** Share of its set weight that an egg should lose over the full term. */
-  weightLossPercent: z.number().min(1).max(40),
+  weightLossPercent: z.number().min(LIMITS.weightLossPercent.min).max(LIMITS.weightLossPercent.max),
   brooderStartTempC: z.number(),
   brooderDropC: z.number().min(0),
   brooderFloorC: z.number(),

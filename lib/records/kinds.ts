@@ -43,15 +43,19 @@ export type ReminderKind = (typeof REMINDER_KINDS)[number];
 export const LOG_KINDS = ['readings', 'weighings', 'turns', 'intervals'] as const;
 export type LogKind = (typeof LOG_KINDS)[number];
 
+const MOST_EGGS = 5000;
+
 export const LIMITS = {
   nameLength: 40,
   noteLength: 500,
-  eggs: { min: 1, max: 5000 },
+  eggs: { min: 1, max: MOST_EGGS },
+  eggCount: { min: 0, max: MOST_EGGS },
   capacity: { min: 1, max: 200_000 },
   watts: { min: 1, max: 100_000 },
   incubationDays: { min: 10, max: 60 },
   lockdownDaysBefore: { min: 1, max: 5 },
   humidity: { min: 0, max: 100 },
+  weightLossPercent: { min: 1, max: 40 },
   targetTempC: { min: 30, max: 42 },
   readingTempC: { min: -20, max: 60 },
   /** In hundredths. */

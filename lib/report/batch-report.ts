@@ -1,5 +1,5 @@
 import { longDate } from '@/lib/dates/format';
-import { birdAndBreed, incubatorName } from '@/lib/farm/names';
+import { birdAndBreed, machineNames } from '@/lib/farm/names';
 import { hatchRates } from '@/lib/hatch/rates';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
@@ -23,15 +23,12 @@ export interface BatchReport {
 }
 
 function detailsOf(batch: Batch, incubators: Farm['incubators']): string {
-  const { name, setDate, outcome, incubator, hatcher, eggSource } = batch;
-  const machines = [incubator, hatcher].flatMap((machine) =>
-    machine ? incubatorName(incubators, machine.id) : [],
-  );
+  const { name, setDate, outcome, eggSource } = batch;
   return [
     name && birdAndBreed(batch),
     `Set ${longDate(setDate)}`,
     outcome?.hatchedOn && outcome.hatched > 0 && `Hatched ${longDate(outcome.hatchedOn)}`,
-    machines.join(', then '),
+    machineNames(incubators, batch),
     eggSource && `Eggs: ${eggSource}`,
   ]
     .filter(Boolean)

@@ -1,6 +1,7 @@
 import { type CalendarDate, dateOf, daysBetween, shiftDate } from '@/lib/dates/calendar';
 import type { Measure } from '@/lib/logger/runs';
 import { loggerDays, loggerTotal, type MeasureSummary } from '@/lib/logger/summaries';
+import { DAY_MINUTES } from '@/lib/logger/wall-minutes';
 import type { Flag } from '@/lib/readings/bands';
 import { flagReadings } from '@/lib/readings/flagged';
 import type { LoggerInterval } from '@/lib/records/logger-interval';
@@ -9,8 +10,6 @@ import type { HatchedBatch } from '@/lib/report/egg-fates';
 import { dateOfDay, type Plan, planOf } from '@/lib/schedule/plan';
 import { sumOf } from '@/lib/units/rounding';
 import type { TemperatureUnit } from '@/lib/units/temperature';
-
-const MINUTES_A_DAY = 1440;
 
 /** How one measure held. `total`, `high` and `low` count readings, or a logger's minutes. */
 export interface Held {
@@ -87,7 +86,7 @@ function fromLogger(summary: MeasureSummary | null | undefined, days: number): H
     minutesHigh: high,
     minutesLow: low,
   } = summary;
-  const telling = total >= (days * MINUTES_A_DAY) / 3;
+  const telling = total >= (days * DAY_MINUTES) / 3;
   return [{ source: 'logger', lowest, mean, highest, total, high, low, telling }];
 }
 

@@ -1,5 +1,6 @@
 import { type CalendarDate, daysBetween, shiftDate } from '@/lib/dates/calendar';
 import type { Batch } from '@/lib/records/batch';
+import type { Bird } from '@/lib/records/bird';
 import type { IncubatorType } from '@/lib/records/kinds';
 
 export type PlanSource = Pick<Batch, 'setDate' | 'bird' | 'incubator' | 'hatcher' | 'overrides'>;
@@ -40,13 +41,20 @@ export function dayOfDate(setDate: CalendarDate, date: CalendarDate): number {
   return daysBetween(setDate, date) + 1;
 }
 
+export function lockdownDayOf(bird: Pick<Bird, 'incubationDays' | 'lockdownDaysBefore'>): number {
+  return bird.incubationDays - bird.lockdownDaysBefore + 1;
+}
+
 function airOf(type: IncubatorType): 'stillAir' | 'forcedAir' {
   return type === 'stillAir' ? 'stillAir' : 'forcedAir';
 }
 
 export function planOf({ setDate, bird, incubator, hatcher, overrides }: PlanSource): Plan {
   const incubationDays = overrides.incubationDays ?? bird.incubationDays;
-  const lockdownDay = incubationDays - bird.lockdownDaysBefore + 1;
+  const lockdownDay = lockdownDayOf({
+    incubationDays,
+    lockdownDaysBefore: bird.lockdownDaysBefore,
+  });
   const air = airOf(incubator.type);
   const lockdownAir = airOf((hatcher ?? incubator).type);
   const tempC = overrides.tempC ?? bird.tempByType[air];
