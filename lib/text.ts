@@ -3,9 +3,13 @@ export function nameKey(name: string | undefined): string {
   return (name ?? '').trim().toLowerCase();
 }
 
+export function nounFor(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** "1 egg", "12 eggs". */
-export function counted(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function counted(count: number, singular: string, plural?: string): string {
+  return `${count} ${nounFor(count, singular, plural)}`;
 }
 
 /** True when every word of the query appears somewhere in the texts. */

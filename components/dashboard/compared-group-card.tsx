@@ -9,7 +9,6 @@ import { toneTint } from '@/components/ui/tones';
 import { useFormat } from '@/context/format-context';
 import { cn } from '@/lib/class-names';
 import { type ComparedGroup, FEW_EGGS, figureOf, type Yardstick } from '@/lib/dashboard/compare';
-import { batchesText, eggsText } from '@/lib/report/wording';
 import type { Format } from '@/lib/units/format';
 
 function figureText(value: number | null, yardstick: Yardstick, format: Format): string {
@@ -40,7 +39,7 @@ export function ComparedGroupCard({ group, rankedBy }: ComparedGroupCardProps): 
           </Text>
           <Text variant="caption">
             {bird ? `${bird} · ` : ''}
-            {batchesText(totals.batches, format)}
+            {format.counted(totals.batches, 'batch', 'batches')}
           </Text>
         </View>
         {place !== null && figureOf(totals, rankedBy).eggs < FEW_EGGS && <Badge label="Few eggs" />}
@@ -68,7 +67,9 @@ export function ComparedGroupCard({ group, rankedBy }: ComparedGroupCardProps): 
               >
                 {figureText(value, yardstick, format)}
               </Text>
-              <Text variant="caption">{eggs === 0 ? 'Not recorded' : eggsText(eggs, format)}</Text>
+              <Text variant="caption">
+                {eggs === 0 ? 'Not recorded' : format.counted(eggs, 'egg')}
+              </Text>
             </View>
           );
         })}

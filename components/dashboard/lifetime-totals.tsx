@@ -6,7 +6,6 @@ import { MetricTile } from '@/components/ui/metric-tile';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useFormat } from '@/context/format-context';
 import type { Totals } from '@/lib/dashboard/totals';
-import { batchesText } from '@/lib/report/wording';
 
 interface LifetimeTotalsProps {
   totals: Totals;
@@ -24,7 +23,7 @@ export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactE
         icon={profit < 0 ? 'trending-down' : 'trending-up'}
         label="Lifetime profit"
         value={format.signedMoney(profit)}
-        caption={`From ${batchesText(batches, format)}${unfinished}`}
+        caption={`From ${format.counted(batches, 'batch', 'batches')}${unfinished}`}
         className="gap-1"
       />
       <TileGrid className="gap-3">

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/context/format-context';
 import { historyOf, periodsOf, setDateSpan } from '@/lib/dashboard/history';
 import type { Batch } from '@/lib/records/batch';
-import { batchesText } from '@/lib/report/wording';
 
 const ProfitChart = lazy(() => import('@/components/charts/profit-chart'));
 
@@ -42,7 +41,7 @@ export function ProfitHistoryCard({ batches }: ProfitHistoryCardProps): ReactEle
   return (
     <SectionCard
       title={`Profit by ${pooled ? history.grain : 'batch'}`}
-      subtitle={`${batchesText(batches.length, format)} with costs or sales`}
+      subtitle={`${format.counted(batches.length, 'batch', 'batches')} with costs or sales`}
       icon="bar-chart-2"
       className="overflow-hidden"
     >

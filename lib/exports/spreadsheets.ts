@@ -25,9 +25,5 @@ export async function spreadsheetFile(
     await onProgress(start / batches.length);
     writer.add(await sheet.rowsOf(batches.slice(start, start + BATCHES_AT_A_TIME)));
   }
-  const { rowCount } = writer;
-  return {
-    file: writer.toFile(name),
-    contents: `${format.count(rowCount)} ${rowCount === 1 ? 'row' : 'rows'}`,
-  };
+  return { file: writer.toFile(name), contents: format.counted(writer.rowCount, 'row') };
 }

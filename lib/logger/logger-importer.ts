@@ -128,7 +128,7 @@ async function preview(
     examples: [],
     taken,
     notes: notes.list().map((note) => ({ detail: periods.get(note.reason), ...note })),
-    summary: `${format.count(taken)} ${taken === 1 ? 'reading' : 'readings'}`,
+    summary: format.counted(taken, 'reading'),
     save: (store) => save(store, batch.id, fresh),
   };
 }

@@ -54,6 +54,6 @@ export function describeHatches(
       hint: `Set ${longDate(batch.setDate)} · ${result(batch)}`,
     })),
     taken: batches.length,
-    summary: `${format.count(batches.length)} ${batches.length === 1 ? 'batch' : 'batches'}`,
+    summary: format.counted(batches.length, 'batch', 'batches'),
   };
 }

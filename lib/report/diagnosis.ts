@@ -5,7 +5,6 @@ import type { Evidence } from '@/lib/report/evidence';
 import { type Finding, findingFor } from '@/lib/report/findings';
 import { type StageLoss, stageLosses } from '@/lib/report/stages';
 import { SMALL_CLUTCH, type Verdict, verdictOn } from '@/lib/report/verdict';
-import { eggsText } from '@/lib/report/wording';
 import type { Format } from '@/lib/units/format';
 
 const MOST_CHANGES = 3;
@@ -96,7 +95,7 @@ function gapsIn(
   }
   if (unaccounted > 0) {
     gaps.push({
-      text: `No stage was recorded for ${eggsText(unaccounted, format)}, so the losses by stage are understated.`,
+      text: `No stage was recorded for ${format.counted(unaccounted, 'egg')}, so the losses by stage are understated.`,
       change: grade !== 'good' && mostlyUnknown ? 'openEggs' : undefined,
     });
   }

@@ -1,4 +1,5 @@
 import type { Region } from '@/lib/services/region';
+import { nounFor } from '@/lib/text';
 import { roundTo } from '@/lib/units/rounding';
 import { shownDegrees, shownStep } from '@/lib/units/temperature';
 
@@ -10,6 +11,8 @@ export interface Format extends Region {
   unitSign: string;
   /** "1,250". */
   count(value: number): string;
+  /** "1 egg" or "12,400 eggs". */
+  counted(value: number, singular: string, plural?: string): string;
   /** "37.5", with exactly this many decimals. */
   decimal(value: number, decimals: number): string;
   /** "80.0 %". */
@@ -40,6 +43,10 @@ export function createFormat(region: Region): Format {
     return formatter.format(value);
   }
 
+  function count(value: number): string {
+    return value < 1000 ? String(value) : localised(value, 'count');
+  }
+
   function decimal(value: number, decimals: number): string {
     return roundTo(value, decimals).toFixed(decimals).replace('.', decimalMark).replace('-', '−');
   }
@@ -66,7 +73,8 @@ export function createFormat(region: Region): Format {
     decimal,
     degrees,
     money,
-    count: (value) => (value < 1000 ? String(value) : localised(value, 'count')),
+    count,
+    counted: (value, singular, plural) => `${count(value)} ${nounFor(value, singular, plural)}`,
     percent: (value) => (value === null ? NOTHING : `${decimal(value, 1)} %`),
     temperature: (celsius) => `${degrees(celsius)} ${unitSign}`,
     temperatureStep: (celsius) => `${decimal(shownStep(celsius, unit), 1)} ${unitSign}`,
