@@ -4,6 +4,7 @@ import { type BatchValues, type DraftContext, draftOf } from '@/lib/batches/draf
 import type { CalendarDate, ClockTime } from '@/lib/dates/calendar';
 import { longDate, shortDate } from '@/lib/dates/format';
 import { optionalNameField, wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import { eggCountProblem } from '@/lib/hatch/counts';
 import type { Batch } from '@/lib/records/batch';
 import { LIMITS } from '@/lib/records/kinds';
@@ -39,19 +40,16 @@ export function batchForm(context: DraftContext): z.ZodType<BatchEntry, BatchVal
     eggSource: optionalNameField,
   });
   return z.custom<BatchValues>().transform((values, check) => {
-    const refuse = (path: PropertyKey[], message: string | null): void => {
-      if (message) check.addIssue({ code: 'custom', path, message });
-    };
     for (const { path, message } of typed.safeParse(values).error?.issues ?? []) {
-      refuse(path, message);
+      refuse(check, message, ...path);
     }
     const batch = draftOf(values, context);
     if (!batch) {
-      refuse(['birdId'], 'Choose a bird and an incubator.');
+      refuse(check, 'Choose a bird and an incubator.', 'birdId');
       return z.NEVER;
     }
-    refuse(['eggsSet'], eggCountProblem(batch));
-    refuse(['date'], dateProblem(batch, values, context.today));
+    refuse(check, eggCountProblem(batch), 'eggsSet');
+    refuse(check, dateProblem(batch, values, context.today), 'date');
     return { batch, keepTargets: values.setup.keepTargets, turningTimes: values.turningTimes };
   });
 }

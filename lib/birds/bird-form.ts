@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PRESET_BIRDS } from '@/lib/birds/presets';
 import { decimalField, nameField, temperatureField, wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import type { Bird } from '@/lib/records/bird';
 import { LIMITS } from '@/lib/records/kinds';
 import { lockdownDayOf } from '@/lib/schedule/plan';
@@ -80,12 +81,10 @@ export function birdForm(
     .transform(({ basis, forcedAir, stillAir, ...typed }, check) => {
       const lockdownDay = lockdownDayOf(typed);
       if (typed.candlingDays.some((day) => day > lockdownDay)) {
-        const message = `Candle no later than lockdown, on day ${lockdownDay}.`;
-        check.addIssue({ code: 'custom', path: ['candlingDays'], message });
+        refuse(check, `Candle no later than lockdown, on day ${lockdownDay}.`, 'candlingDays');
       }
       if (typed.turnStartDay >= lockdownDay) {
-        const message = `Start before lockdown, on day ${lockdownDay}.`;
-        check.addIssue({ code: 'custom', path: ['turnStartDay'], message });
+        refuse(check, `Start before lockdown, on day ${lockdownDay}.`, 'turnStartDay');
       }
       return {
         ...basis,

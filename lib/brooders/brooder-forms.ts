@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import type { CalendarDate } from '@/lib/dates/calendar';
 import { shortDate } from '@/lib/dates/format';
 import { withRecord } from '@/lib/farm/edits';
 import { nameField, noteField, wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import { broodedCountProblem, lossCountProblem } from '@/lib/hatch/counts';
 import type { Brooder, Loss } from '@/lib/records/brooder';
 import { LIMITS } from '@/lib/records/kinds';
@@ -11,13 +13,9 @@ import type { Format } from '@/lib/units/format';
 export type BrooderDraft = Pick<Brooder, 'name' | 'startDate' | 'chicks'> & { birdId: string };
 type LossDraft = Omit<Loss, 'id'>;
 
-function refusing<T>(
-  problemOf: (value: T) => string | null,
-): (value: T, context: z.RefinementCtx) => void {
-  return (value, context) => {
-    const message = problemOf(value);
-    if (message) context.addIssue({ code: 'custom', message });
-  };
+function startProblem(start: CalendarDate, losses: readonly Loss[]): string | null {
+  const earlier = losses.find(({ date }) => date < start);
+  return earlier ? `A loss is recorded on ${shortDate(earlier.date)}, before this date.` : null;
 }
 
 /** `hatched` is absent for bought chicks. */
@@ -28,20 +26,13 @@ export function brooderForm(
   return z.object({
     name: nameField,
     birdId: z.string().min(1, 'Choose a bird.'),
-    startDate: z.string().superRefine(
-      refusing((start) => {
-        const earlier = losses.find(({ date }) => date < start);
-        return earlier
-          ? `A loss is recorded on ${shortDate(earlier.date)}, before this date.`
-          : null;
-      }),
-    ),
-    chicks: wholeField(format, LIMITS.eggs).superRefine(
-      refusing(
-        (chicks) =>
-          broodedCountProblem(hatched ?? chicks, chicks) ?? lossCountProblem({ chicks, losses }),
-      ),
-    ),
+    startDate: z
+      .string()
+      .superRefine((start, context) => refuse(context, startProblem(start, losses))),
+    chicks: wholeField(format, LIMITS.eggs).superRefine((chicks, context) => {
+      const tooMany = broodedCountProblem(hatched ?? chicks, chicks);
+      refuse(context, tooMany ?? lossCountProblem({ chicks, losses }));
+    }),
   });
 }
 
@@ -54,14 +45,10 @@ export function lossForm(
     date: z
       .string()
       .refine((date) => date >= startDate, `Brooding starts on ${shortDate(startDate)}.`),
-    count: wholeField(format, LIMITS.eggs).superRefine(
-      refusing((count) =>
-        lossCountProblem({
-          chicks,
-          losses: withRecord(losses, { id: lossId, date: startDate, count }),
-        }),
-      ),
-    ),
+    count: wholeField(format, LIMITS.eggs).superRefine((count, context) => {
+      const loss = { id: lossId, date: startDate, count };
+      refuse(context, lossCountProblem({ chicks, losses: withRecord(losses, loss) }));
+    }),
     note: noteField,
   });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { withRecord } from '@/lib/farm/edits';
 import { dateSinceSetField, eggCountField, usualEntryDate } from '@/lib/forms/entry-fields';
+import { refuse } from '@/lib/forms/refuse';
 import { eggCountProblem, eggsCandled } from '@/lib/hatch/counts';
 import type { Batch, Candling } from '@/lib/records/batch';
 import { dateOfDay, dayOfDate } from '@/lib/schedule/plan';
@@ -43,11 +44,8 @@ export function candlingCountProblem(batch: Batch, candling: Candling): string |
 
 export function candlingForm(setting: CandlingSetting): z.ZodType<Candling, CandlingValues> {
   return candlingFields(setting).superRefine((candling, context) => {
-    if (eggsCandled(candling) === 0) {
-      context.addIssue({ code: 'custom', path: ['fertile'], message: 'Count at least one egg.' });
-    }
-    const message = candlingCountProblem(setting.batch, candling);
-    if (message) context.addIssue({ code: 'custom', path: ['total'], message });
+    if (eggsCandled(candling) === 0) refuse(context, 'Count at least one egg.', 'fertile');
+    refuse(context, candlingCountProblem(setting.batch, candling), 'total');
   });
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { refuse } from '@/lib/forms/refuse';
 import { LIMITS } from '@/lib/records/kinds';
 import { counted } from '@/lib/text';
 import type { Format } from '@/lib/units/format';
@@ -20,8 +21,7 @@ function numberField(format: Format, problemOf: (value: number) => string | null
   return z.string().transform((text, context) => {
     const value = parseNumber(text, format.decimalMark);
     const unreadable = text.trim() === '' ? 'Enter a number.' : 'Enter a number, in digits.';
-    const message = value === null ? unreadable : problemOf(value);
-    if (message) context.addIssue({ code: 'custom', message });
+    refuse(context, value === null ? unreadable : problemOf(value));
     return value ?? z.NEVER;
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { nameField, optionalField, wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import type { Incubator } from '@/lib/records/incubator';
 import { type IncubatorType, LIMITS } from '@/lib/records/kinds';
 import { nameKey } from '@/lib/text';
@@ -44,7 +45,7 @@ export function hasTurner({ type, autoTurn }: SetupChoice): boolean {
 
 const setupField = z.custom<SetupChoice>().transform((setup, context): Setup => {
   if (setup.type !== '') return { ...setup, type: setup.type, autoTurn: hasTurner(setup) };
-  context.addIssue({ code: 'custom', message: 'Choose a type. It decides the temperature.' });
+  refuse(context, 'Choose a type. It decides the temperature.');
   return z.NEVER;
 });
 

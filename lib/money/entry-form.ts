@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { decimalField, moneyField, noteField, wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import { electricityCost, TARIFF_SCALE } from '@/lib/money/workings';
 import { LIMITS, MONEY_KINDS, type MoneyKind } from '@/lib/records/kinds';
 import type { MoneyEntry } from '@/lib/records/money-entry';
@@ -54,7 +55,7 @@ export function entryForm(format: Format): z.ZodType<EntryDraft, EntryValues> {
       const draft = { kind, date, note, ...workedOut(typed) };
       if (draft.amount > LIMITS.amount.max) {
         const message = `That comes to more than ${format.money(LIMITS.amount.max)}.`;
-        context.addIssue({ code: 'custom', message, path: [draft.lot ? 'price' : 'tariff'] });
+        refuse(context, message, draft.lot ? 'price' : 'tariff');
       }
       return draft;
     });

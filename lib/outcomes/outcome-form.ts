@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { wholeField } from '@/lib/forms/fields';
+import { refuse } from '@/lib/forms/refuse';
 import { eggCountProblem, type OutcomeCounts, takenOut } from '@/lib/hatch/counts';
 import { dateSinceSetField, eggCountField } from '@/lib/forms/entry-fields';
 import type { Batch } from '@/lib/records/batch';
@@ -33,8 +34,8 @@ export function outcomeForm(
       hatchedOn: dateSinceSetField(batch.setDate, today),
     })
     .superRefine((outcome, context) => {
-      const message = context.issues.length === 0 && eggCountProblem({ ...batch, outcome });
-      if (message) context.addIssue({ code: 'custom', path: ['total'], message });
+      if (context.issues.length > 0) return;
+      refuse(context, eggCountProblem({ ...batch, outcome }), 'total');
     });
 }
 
