@@ -7,7 +7,6 @@ import { RowGroup } from '@/components/ui/row-group';
 import { notify } from '@/components/ui/toast';
 import { useFarmStore } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
-import { failureMessage } from '@/lib/errors';
 import { removeBatches } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
 import { abandonBatch, resumeBatch } from '@/lib/outcomes/endings';
@@ -26,9 +25,7 @@ export function EndingRows({ batch }: EndingRowsProps): ReactElement {
   const asking = { subtitle: batchTitle(batch), onClose: () => setQuestion(null) };
 
   function resume(): void {
-    store
-      .change((farm) => resumeBatch(farm, batch.id))
-      .catch((error: unknown) => notify.error(failureMessage(error)));
+    store.change((farm) => resumeBatch(farm, batch.id)).catch(notify.failure);
   }
 
   async function remove(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useSettingsChange } from '@/components/settings/use-settings-change';
 import { CHORE_LOOKS } from '@/components/today/chore-looks';
-import { useSettingsChange } from '@/components/reminders/use-settings-change';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useFarm } from '@/context/farm-context';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useSettingsChange } from '@/components/reminders/use-settings-change';
+import { useSettingsChange } from '@/components/settings/use-settings-change';
 import { Button } from '@/components/ui/button';
 import { DateInput } from '@/components/ui/date-input';
 import { Field } from '@/components/ui/field';

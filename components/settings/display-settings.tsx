@@ -1,18 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useSettingsChange } from '@/components/settings/use-settings-change';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Segments } from '@/components/ui/segments';
 import { SelectSheet } from '@/components/ui/select-sheet';
 import { Text } from '@/components/ui/text';
-import { notify } from '@/components/ui/toast';
 import { CURRENCY_NAMES } from '@/constants/currencies';
-import { useFarm, useFarmStore } from '@/context/farm-context';
+import { useFarm } from '@/context/farm-context';
 import { useServices } from '@/context/services-context';
-import { failureMessage } from '@/lib/errors';
-import { updateSettings } from '@/lib/farm/edits';
-import type { Settings } from '@/lib/records/settings';
 
 const UNITS = [
   { value: 'C', label: '°C' },
@@ -26,17 +23,11 @@ const THEMES = [
 ] as const;
 
 export function DisplaySettings(): ReactElement {
-  const store = useFarmStore();
+  const change = useSettingsChange();
   const { region } = useServices();
   const { unit, currency, theme } = useFarm(({ settings }) => settings);
   const [choosing, setChoosing] = useState(false);
   const codes = new Set([currency, region.currency, ...Object.keys(CURRENCY_NAMES)]);
-
-  function change(changes: Partial<Settings>): void {
-    store
-      .change((farm) => updateSettings(farm, changes))
-      .catch((error) => notify.error(failureMessage(error)));
-  }
 
   return (
     <>
@@ -49,7 +40,7 @@ export function DisplaySettings(): ReactElement {
               label="Temperature unit"
               options={UNITS}
               value={unit}
-              onChange={(value) => change({ unit: value })}
+              onChange={(value) => change(() => ({ unit: value }))}
               className="w-32"
             />
           }
@@ -67,7 +58,7 @@ export function DisplaySettings(): ReactElement {
             label="Theme"
             options={THEMES}
             value={theme}
-            onChange={(value) => change({ theme: value })}
+            onChange={(value) => change(() => ({ theme: value }))}
           />
         </View>
       </RowGroup>
@@ -80,7 +71,7 @@ export function DisplaySettings(): ReactElement {
             hint: CURRENCY_NAMES[code],
           }))}
           value={currency}
-          onChange={(value) => change({ currency: value })}
+          onChange={(value) => change(() => ({ currency: value }))}
           onClose={() => setChoosing(false)}
         />
       )}

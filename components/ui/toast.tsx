@@ -2,6 +2,7 @@ import { lazy, type ReactElement, Suspense, useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 import type { Notice, ToasterProps } from '@/components/ui/toaster';
+import { failureMessage } from '@/lib/errors';
 
 // The toast library and its animation and gesture libraries load with the first toast.
 const Toaster = lazy(() => import('@/components/ui/toaster'));
@@ -20,6 +21,7 @@ export const notify = {
   success: (message: string, options?: Pick<Notice, 'undo'>): void =>
     show({ kind: 'success', message, ...options }),
   error: (message: string): void => show({ kind: 'error', message }),
+  failure: (error: unknown): void => notify.error(failureMessage(error)),
 };
 
 /** One sits in the root and one in each Modal, which hides the root. The newest shows the toasts. */

@@ -1,6 +1,5 @@
 import { notify } from '@/components/ui/toast';
 import { useFarmStore } from '@/context/farm-context';
-import { failureMessage } from '@/lib/errors';
 import { updateSettings } from '@/lib/farm/edits';
 import type { Settings } from '@/lib/records/settings';
 
@@ -10,7 +9,5 @@ type SettingsEdit = (settings: Settings) => Partial<Settings>;
 export function useSettingsChange(): (edit: SettingsEdit) => void {
   const store = useFarmStore();
   return (edit) =>
-    void store
-      .change((farm) => updateSettings(farm, edit(farm.settings)))
-      .catch((error: unknown) => notify.error(failureMessage(error)));
+    void store.change((farm) => updateSettings(farm, edit(farm.settings))).catch(notify.failure);
 }
