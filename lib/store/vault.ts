@@ -111,6 +111,8 @@ export class Vault {
     const setAside = (key: number): boolean =>
       key >= (replaced ?? this.head).firstKey && key < firstKey;
     const stored = await storedKeyNumbers(this.storage).catch(() => []);
+    // What another window has saved since would look unused from here.
+    if (await this.changedElsewhere().catch(() => true)) return;
     await this.discard(stored.filter((key) => !used.has(key) && !setAside(key)));
   }
 
