@@ -10,8 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { BackupRefusal } from '@/lib/backup/format';
 import { failureMessage } from '@/lib/errors';
-import { paced } from '@/lib/pace';
-import type { Progress } from '@/lib/store/documents';
+import { paced, type Progress } from '@/lib/progress';
 
 /** Names the step that a job has reached, and gives it somewhere to report progress. */
 export type BeginStep = (label: string) => Progress;

@@ -11,7 +11,7 @@ import { useServices } from '@/context/services-context';
 import { compareCounts } from '@/lib/backup/record-counts';
 import { planRestore, restore, type RestorePlan, type RestoreSource } from '@/lib/backup/restore';
 import { dateAndTime } from '@/lib/backup/wording';
-import { paced } from '@/lib/pace';
+import { paced } from '@/lib/progress';
 
 const WORDING = {
   backup: { title: 'Restore this backup?', dated: 'Made' },

@@ -12,7 +12,7 @@ import { useServices } from '@/context/services-context';
 import { useTask } from '@/hooks/use-task';
 import { exportFile } from '@/lib/exports/export-file';
 import type { ExportedFile, ExportKind } from '@/lib/exports/export-job';
-import { paced } from '@/lib/pace';
+import { paced } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
 
 const LOOKS: Record<ExportKind, Omit<TitleRowProps, 'title'>> = {

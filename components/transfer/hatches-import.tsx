@@ -9,9 +9,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useFarm } from '@/context/farm-context';
 import { useFormat } from '@/context/format-context';
 import { useServices } from '@/context/services-context';
-import { paced } from '@/lib/pace';
 import { MOST_HATCHES, openHatchesFile } from '@/lib/past-hatches/hatches-importer';
 import { hatchesTemplate } from '@/lib/past-hatches/template';
+import { paced } from '@/lib/progress';
 
 export function HatchesImport(): ReactElement {
   const navigation = useNavigation();

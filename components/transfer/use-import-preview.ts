@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { failureMessage } from '@/lib/errors';
 import type { Answers, Importer, Preview } from '@/lib/import/importer';
-import { paced } from '@/lib/pace';
+import { paced } from '@/lib/progress';
 
 interface PreviewState {
   share?: number;

@@ -1,12 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { stage } from '@/lib/backup/progress';
 import { writeArchive } from '@/lib/backup/write-archive';
 import { KeeperError } from '@/lib/errors';
 import { updateSettings } from '@/lib/farm/edits';
+import { type Progress, stage } from '@/lib/progress';
 import type { Checksum } from '@/lib/services/checksum';
 import type { Files, OutgoingFile } from '@/lib/services/files';
-import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 export interface BackupFile extends OutgoingFile {

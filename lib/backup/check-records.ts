@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { BackupRefusal } from '@/lib/backup/format';
 import { slicesOf } from '@/lib/backup/pieces';
 import { farmDataProblem } from '@/lib/farm/integrity';
+import type { Progress } from '@/lib/progress';
 import { type FarmData, farmDataSchema } from '@/lib/records/farm';
 import { LOG_KINDS } from '@/lib/records/kinds';
 import { id } from '@/lib/records/values';
-import type { Progress } from '@/lib/store/documents';
 
 const unchecked = z.array(z.unknown());
 

@@ -9,12 +9,11 @@ import {
   refuseIfTooLarge,
 } from '@/lib/backup/format';
 import { placePiece } from '@/lib/backup/pieces';
-import { stage } from '@/lib/backup/progress';
 import { type Inflate, unzip } from '@/lib/backup/zip';
+import { type Progress, stage } from '@/lib/progress';
 import { isKnownFormat, migrate } from '@/lib/records/migrations';
 import { instant } from '@/lib/records/values';
 import type { Checksum } from '@/lib/services/checksum';
-import type { Progress } from '@/lib/store/documents';
 
 const MANIFEST_LIMIT = 1_000_000;
 const ALTERED = 'It has been damaged or changed since it was made.';

@@ -1,11 +1,10 @@
 import { type Backup, refuseIfTooLarge } from '@/lib/backup/format';
-import { stage } from '@/lib/backup/progress';
 import { readArchive } from '@/lib/backup/read-archive';
 import { countRecords, type RecordCounts } from '@/lib/backup/record-counts';
 import { KeeperError } from '@/lib/errors';
+import { type Progress, stage } from '@/lib/progress';
 import type { Checksum } from '@/lib/services/checksum';
 import type { ReadableFile, SnapshotFile } from '@/lib/services/files';
-import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 export type RestoreSource =

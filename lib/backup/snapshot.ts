@@ -2,12 +2,11 @@ import { slicesOf } from '@/lib/backup/pieces';
 import { hasRecords } from '@/lib/backup/standing';
 import { writeArchive } from '@/lib/backup/write-archive';
 import { emptyLogs } from '@/lib/farm/empty';
-import { paced } from '@/lib/pace';
+import { paced, type Progress } from '@/lib/progress';
 import type { Farm, FarmData } from '@/lib/records/farm';
 import { LOG_KINDS } from '@/lib/records/kinds';
 import type { Checksum } from '@/lib/services/checksum';
 import type { Files } from '@/lib/services/files';
-import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 interface SnapshotServices {
@@ -44,7 +43,7 @@ export async function takeSnapshot(
 ): Promise<void> {
   const { phase, farm, history } = store.state.getState();
   if (phase !== 'ready' || !hasRecords(farm)) return;
-  const pace = paced(() => undefined);
+  const pace = paced();
   const rest: Progress = (share) => (onScreen() ? pace(share) : undefined);
   const data = { ...farm, logs: await readLogsGently(store, farm, rest) };
   if (store.state.getState().history !== history) return;

@@ -6,12 +6,11 @@ import {
   SIZE_LIMIT_MB,
 } from '@/lib/backup/format';
 import { toPieces } from '@/lib/backup/pieces';
-import { stage } from '@/lib/backup/progress';
 import { zip } from '@/lib/backup/zip';
 import { KeeperError } from '@/lib/errors';
+import { type Progress, stage } from '@/lib/progress';
 import { FORMAT_VERSION } from '@/lib/records/migrations';
 import type { Checksum } from '@/lib/services/checksum';
-import type { Progress } from '@/lib/store/documents';
 
 const PART_LENGTH = 200_000;
 

@@ -1,6 +1,6 @@
 import type JSZip from 'jszip';
 
-import type { Progress } from '@/lib/store/documents';
+import type { Progress } from '@/lib/progress';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 type ByteStream = JSZip.JSZipStreamHelper<Uint8Array>;

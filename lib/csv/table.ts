@@ -3,7 +3,7 @@ import { isWrittenDate } from '@/lib/csv/date-cells';
 import { isNumber } from '@/lib/csv/number-cells';
 import { nextLineStart, parseLines, type Row, sliceAt } from '@/lib/csv/slices';
 import { KeeperError } from '@/lib/errors';
-import type { Progress } from '@/lib/store/documents';
+import type { Progress } from '@/lib/progress';
 
 /** The comma comes last, as it also turns up in the numbers of files that it does not separate. */
 const SEPARATORS = ['\t', ';', '|', ','];

@@ -1,6 +1,6 @@
+import type { Progress } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
 import type { OutgoingFile } from '@/lib/services/files';
-import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 import type { Format } from '@/lib/units/format';
 

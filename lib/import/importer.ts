@@ -1,5 +1,5 @@
 import type { RowNote } from '@/lib/import/row-notes';
-import type { Progress } from '@/lib/store/documents';
+import type { Progress } from '@/lib/progress';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 /** The keeper's own choices, by question id. */

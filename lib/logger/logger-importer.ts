@@ -19,10 +19,10 @@ import { countMeanings } from '@/lib/logger/meanings';
 import { loggerQuestions } from '@/lib/logger/questions';
 import { type LoggerLayout, SampleReader } from '@/lib/logger/samples';
 import { minutesOf } from '@/lib/logger/wall-minutes';
+import type { Progress } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
 import type { LoggerInterval } from '@/lib/records/logger-interval';
 import { planOf } from '@/lib/schedule/plan';
-import type { Progress } from '@/lib/store/documents';
 import type { FarmStore } from '@/lib/store/farm-store';
 import type { Format } from '@/lib/units/format';
 

@@ -26,10 +26,10 @@ import {
 } from '@/lib/past-hatches/questions';
 import { alreadyKept } from '@/lib/past-hatches/repeats';
 import { saveHatches } from '@/lib/past-hatches/save-hatches';
+import type { Progress } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
 import type { Incubator } from '@/lib/records/incubator';
-import type { Progress } from '@/lib/store/documents';
 import type { Format } from '@/lib/units/format';
 
 export const MOST_HATCHES = 10_000;

@@ -1,10 +1,8 @@
+import type { Progress } from '@/lib/progress';
 import type { KeyValueStorage } from '@/lib/services/storage';
 
 /** Where a JSON document lies: its first key's number, how many keys, and its length in all. */
 export type DocRef = readonly [firstKey: number, parts: number, length: number];
-
-/** Told the share of a long job that is done, from 0 to 1. */
-export type Progress = (share: number) => void | Promise<void>;
 
 const KEY_PREFIX = 'pipday:doc:';
 // Under 500 KB in any script. Android saves larger values but may not read them back.

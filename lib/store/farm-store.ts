@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { KeeperError } from '@/lib/errors';
 import { emptyLogs } from '@/lib/farm/empty';
+import type { Progress } from '@/lib/progress';
 import type { Farm, FarmData, LogEntry, LogsByBatch } from '@/lib/records/farm';
 import type { LogKind } from '@/lib/records/kinds';
 import type { KeyValueStorage } from '@/lib/services/storage';
-import type { Progress } from '@/lib/store/documents';
 import { farmOf, type LogChanges, readShelfLogs, shelfOf } from '@/lib/store/layout';
 import { type History, Vault } from '@/lib/store/vault';
 

@@ -1,11 +1,12 @@
 import { emptyLogs } from '@/lib/farm/empty';
+import type { Progress } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';
 import type { Farm, FarmData } from '@/lib/records/farm';
 import type { LogKind } from '@/lib/records/kinds';
 import { FORMAT_VERSION } from '@/lib/records/migrations';
 import type { KeyValueStorage } from '@/lib/services/storage';
-import { type DocRef, type Draft, type Progress, readDocuments } from '@/lib/store/documents';
+import { type DocRef, type Draft, readDocuments } from '@/lib/store/documents';
 import { type Page, partPages, repage } from '@/lib/store/pages';
 
 type Catalog = Omit<Farm, 'batches' | 'brooders'>;

@@ -1,8 +1,9 @@
 import { KeeperError } from '@/lib/errors';
+import type { Progress } from '@/lib/progress';
 import type { Farm, FarmData } from '@/lib/records/farm';
 import { FORMAT_VERSION, isKnownFormat, migrate } from '@/lib/records/migrations';
 import type { KeyValueStorage } from '@/lib/services/storage';
-import { Draft, keyName, keyNumbers, type Progress, storedKeyNumbers } from '@/lib/store/documents';
+import { Draft, keyName, keyNumbers, storedKeyNumbers } from '@/lib/store/documents';
 import {
   documentsOnlyIn,
   farmOf,

@@ -1,4 +1,4 @@
-import { paced } from './pace';
+import { paced } from '@/lib/progress';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

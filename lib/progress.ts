@@ -1,4 +1,5 @@
-import type { Progress } from '@/lib/store/documents';
+/** Told the share of a long job that is done, from 0 to 1. */
+export type Progress = (share: number) => void | Promise<void>;
 
 const LONGEST_HOLD_MS = 50;
 
@@ -16,4 +17,9 @@ export function paced(show?: (share: number) => void, signal?: AbortSignal): Pro
     }
     if (signal?.aborted) throw new Error('The job is no longer wanted');
   };
+}
+
+/** Reports one stage of a job as its stretch of the whole. */
+export function stage(onProgress: Progress | undefined, from: number, to: number): Progress {
+  return (share) => onProgress?.(from + share * (to - from));
 }
