@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { BackupRefusal } from '@/lib/backup/format';
-import { slicesOf } from '@/lib/backup/pieces';
+import { SLICE_LENGTH } from '@/lib/backup/pieces';
 import { farmDataProblem } from '@/lib/farm/integrity';
 import type { Progress } from '@/lib/progress';
 import { type FarmData, farmDataSchema } from '@/lib/records/farm';
 import { LOG_KINDS } from '@/lib/records/kinds';
 import { id } from '@/lib/records/values';
+import { slicesOf } from '@/lib/slices-of';
 
 const unchecked = z.array(z.unknown());
 
@@ -40,7 +41,7 @@ export async function checkRecords(data: unknown, onProgress: Progress): Promise
     ),
   ];
   for (const [index, { schema, items }] of lists.entries()) {
-    for (const slice of slicesOf(items)) {
+    for (const slice of slicesOf(items, SLICE_LENGTH)) {
       check(schema, slice);
       await onProgress((index + 1) / lists.length);
     }

@@ -1,4 +1,7 @@
-const SLICE_LENGTH = 100;
+import { slicesOf } from '@/lib/slices-of';
+
+/** Few enough records to work through between two frames. */
+export const SLICE_LENGTH = 100;
 
 /** A value, or a stretch of a list, and the keys that lead to its place. */
 export interface Piece {
@@ -12,17 +15,12 @@ function isBranch(value: unknown): value is Branch {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Stretches short enough to work through between two frames. An empty list gives one. */
-export function slicesOf<T>(items: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / SLICE_LENGTH) || 1 }, (_, index) =>
-    items.slice(index * SLICE_LENGTH, (index + 1) * SLICE_LENGTH),
-  );
-}
-
 /** Names no kind of record, so a kind added later cannot be left out. */
 export function toPieces(value: unknown, path: string[] = []): Piece[] {
   if (value === undefined) return [];
-  if (Array.isArray(value)) return slicesOf(value).map((slice) => ({ path, value: slice }));
+  if (Array.isArray(value) && value.length > 0) {
+    return slicesOf(value, SLICE_LENGTH).map((slice) => ({ path, value: slice }));
+  }
   const inner = isBranch(value)
     ? Object.entries(value).flatMap(([key, child]) => toPieces(child, [...path, key]))
     : [];

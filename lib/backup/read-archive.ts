@@ -14,6 +14,7 @@ import { type Progress, stage } from '@/lib/progress';
 import { isKnownFormat, migrate } from '@/lib/records/migrations';
 import { instant } from '@/lib/records/values';
 import type { Checksum } from '@/lib/services/checksum';
+import { sumOf } from '@/lib/units/rounding';
 
 const MANIFEST_LIMIT = 1_000_000;
 const ALTERED = 'It has been damaged or changed since it was made.';
@@ -66,7 +67,7 @@ async function readManifest(folder: Folder): Promise<Manifest> {
     );
   }
   const manifest = manifestSchema.parse(json);
-  refuseIfTooLarge(manifest.parts.reduce((sum, { size }) => sum + size, 0));
+  refuseIfTooLarge(sumOf(manifest.parts, ({ size }) => size));
   const listed = new Set([MANIFEST_NAME, ...manifest.parts.map(({ name }) => name)]);
   if (listed.size <= manifest.parts.length) throw new BackupRefusal(ALTERED);
   const stray = [...folder.keys()].find((name) => !listed.has(name));

@@ -1,5 +1,6 @@
 import type { Farm, FarmData } from '@/lib/records/farm';
 import type { LogKind } from '@/lib/records/kinds';
+import { sumOf } from '@/lib/units/rounding';
 
 type Kind = Exclude<keyof Farm, 'settings'> | LogKind | 'candlings' | 'outcomes' | 'money';
 
@@ -20,7 +21,7 @@ const NAMES: Record<Kind, string> = {
 };
 
 function total(lists: readonly (readonly unknown[])[]): number {
-  return lists.reduce((sum, list) => sum + list.length, 0);
+  return sumOf(lists, (list) => list.length);
 }
 
 export function countRecords({

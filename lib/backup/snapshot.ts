@@ -1,4 +1,4 @@
-import { slicesOf } from '@/lib/backup/pieces';
+import { SLICE_LENGTH } from '@/lib/backup/pieces';
 import { hasRecords } from '@/lib/backup/standing';
 import { writeArchive } from '@/lib/backup/write-archive';
 import { emptyLogs } from '@/lib/farm/empty';
@@ -7,6 +7,7 @@ import type { Farm, FarmData } from '@/lib/records/farm';
 import { LOG_KINDS } from '@/lib/records/kinds';
 import type { Checksum } from '@/lib/services/checksum';
 import type { Files } from '@/lib/services/files';
+import { slicesOf } from '@/lib/slices-of';
 import type { FarmStore } from '@/lib/store/farm-store';
 
 interface SnapshotServices {
@@ -22,7 +23,8 @@ async function readLogsGently(
   rest: Progress,
 ): Promise<FarmData['logs']> {
   const logs = emptyLogs();
-  for (const ids of slicesOf(farm.batches.map(({ id }) => id))) {
+  const batchIds = farm.batches.map(({ id }) => id);
+  for (const ids of slicesOf(batchIds, SLICE_LENGTH)) {
     for (const kind of LOG_KINDS) {
       const read = Object.entries(await store.readLogs(kind, ids));
       Object.assign(logs[kind], Object.fromEntries(read.filter(([, log]) => log.length > 0)));

@@ -1,5 +1,6 @@
 import type JSZip from 'jszip';
 
+import { joinBytes } from '@/lib/join-bytes';
 import type { Progress } from '@/lib/progress';
 
 type Bytes = Uint8Array<ArrayBuffer>;
@@ -19,23 +20,17 @@ function gather(
   afterChunk: (length: number, share: number) => Promise<void>,
 ): Promise<Bytes> {
   return new Promise((resolve, reject) => {
-    const chunks: { chunk: Uint8Array; offset: number }[] = [];
+    const chunks: Uint8Array[] = [];
     let length = 0;
     let checked = Promise.resolve();
     stream.on('data', (chunk, { percent }) => {
-      chunks.push({ chunk, offset: length });
+      chunks.push(chunk);
       length += chunk.length;
       stream.pause();
       const turn = (checked = checked.then(() => afterChunk(length, percent / 100)));
       turn.then(() => turn === checked && stream.resume(), reject);
     });
-    stream.on('end', () => {
-      checked.then(() => {
-        const bytes = new Uint8Array(length);
-        for (const { chunk, offset } of chunks) bytes.set(chunk, offset);
-        resolve(bytes);
-      }, reject);
-    });
+    stream.on('end', () => checked.then(() => resolve(joinBytes(chunks)), reject));
     stream.on('error', reject).resume();
   });
 }

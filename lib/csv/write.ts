@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import { FORMULA_START } from '@/lib/csv/cell-text';
+import { joinBytes } from '@/lib/join-bytes';
 import type { OutgoingFile } from '@/lib/services/files';
 import type { DecimalMark } from '@/lib/units/number-text';
-import { sumOf } from '@/lib/units/rounding';
 
 export type Cell = string | number | null | undefined;
 
@@ -29,13 +29,7 @@ export class CsvWriter {
   }
 
   toFile(name: string): OutgoingFile {
-    const bytes = new Uint8Array(sumOf(this.parts, (part) => part.length));
-    let offset = 0;
-    for (const part of this.parts) {
-      bytes.set(part, offset);
-      offset += part.length;
-    }
-    return { name, mimeType: 'text/csv', bytes };
+    return { name, mimeType: 'text/csv', bytes: joinBytes(this.parts) };
   }
 
   // Papa Parse's own guard would also turn a loss written with a decimal comma into text.

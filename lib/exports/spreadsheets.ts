@@ -3,6 +3,7 @@ import { batchSheet } from '@/lib/exports/batch-rows';
 import type { ExportedFile, ExportJob } from '@/lib/exports/export-job';
 import { moneySheet, readingSheet } from '@/lib/exports/entry-rows';
 import type { Batch } from '@/lib/records/batch';
+import { slicesOf } from '@/lib/slices-of';
 
 const BATCHES_AT_A_TIME = 20;
 
@@ -21,9 +22,10 @@ export async function spreadsheetFile(
   const { batches, format, onProgress } = job;
   const sheet = SHEETS[kind](job);
   const writer = new CsvWriter(sheet.headings, format.decimalMark);
-  for (let start = 0; start < batches.length; start += BATCHES_AT_A_TIME) {
-    await onProgress(start / batches.length);
-    writer.add(await sheet.rowsOf(batches.slice(start, start + BATCHES_AT_A_TIME)));
+  const slices = slicesOf(batches, BATCHES_AT_A_TIME);
+  for (const [index, slice] of slices.entries()) {
+    await onProgress(index / slices.length);
+    writer.add(await sheet.rowsOf(slice));
   }
   return { file: writer.toFile(name), contents: format.counted(writer.rowCount, 'row') };
 }

@@ -1,6 +1,7 @@
 import type { Moment } from '@/lib/dates/calendar';
 import { type Measure, type Stretch, unbrokenRuns } from '@/lib/logger/runs';
 import type { LoggerInterval } from '@/lib/records/logger-interval';
+import { slicesOf } from '@/lib/slices-of';
 import { sumOf } from '@/lib/units/rounding';
 
 /** A temperature in °C, or a humidity. */
@@ -20,10 +21,7 @@ function extremes(group: readonly Stretch[]): LoggerPoint[] {
 }
 
 function thinned(run: readonly Stretch[], groupSize: number): LoggerPoint[] {
-  const points: LoggerPoint[] = [];
-  for (let start = 0; start < run.length; start += groupSize) {
-    points.push(...extremes(run.slice(start, start + groupSize)));
-  }
+  const points = slicesOf(run, groupSize).flatMap(extremes);
   // A line reaches both ends of its run, so that a gap is drawn no wider than it was.
   const [first, last] = [run[0], run.at(-1)];
   if (first && points[0]?.at !== first.at) points.unshift({ at: first.at, value: first.spread[1] });

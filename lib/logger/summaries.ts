@@ -1,4 +1,5 @@
 import { type CalendarDate, dateOf } from '@/lib/dates/calendar';
+import { groupBy } from '@/lib/group-by';
 import { type Measure, type Stretch, unbrokenRuns } from '@/lib/logger/runs';
 import {
   type Flag,
@@ -94,26 +95,19 @@ export function loggerDays(
   plan: Plan,
   unit: TemperatureUnit,
 ): Map<CalendarDate, LoggerSummary> {
-  function partsByDay(measure: Measure): Map<CalendarDate, MeasureSummary[]> {
-    const days = new Map<CalendarDate, MeasureSummary[]>();
-    for (const stretch of unbrokenRuns(intervals, measure).flat()) {
-      const date = dateOf(stretch.at);
-      const parts = days.get(date) ?? [];
-      parts.push(summaryOf(stretch, bandOn(plan, date, measure, unit)));
-      days.set(date, parts);
-    }
-    return days;
+  function byDay(measure: Measure): [CalendarDate, MeasureSummary][] {
+    const days = groupBy(unbrokenRuns(intervals, measure).flat(), ({ at }) => dateOf(at));
+    return [...days].map(([date, stretches]) => {
+      const band = bandOn(plan, date, measure, unit);
+      return [date, combined(stretches.map((stretch) => summaryOf(stretch, band)))];
+    });
   }
-
-  const humidities = partsByDay('humidity');
+  const humidities = new Map(byDay('humidity'));
   return new Map(
-    [...partsByDay('temperature')].map(([date, parts]) => {
-      const humidity = humidities.get(date);
-      return [
-        date,
-        { temperature: combined(parts), humidity: humidity ? combined(humidity) : null },
-      ];
-    }),
+    byDay('temperature').map(([date, temperature]) => [
+      date,
+      { temperature, humidity: humidities.get(date) ?? null },
+    ]),
   );
 }
 

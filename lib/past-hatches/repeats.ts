@@ -1,4 +1,5 @@
 import { cellText } from '@/lib/csv/cell-text';
+import { groupBy } from '@/lib/group-by';
 import { financesOf } from '@/lib/money/finances';
 import type { Batch } from '@/lib/records/batch';
 import { nameKey } from '@/lib/text';
@@ -21,11 +22,7 @@ export function alreadyKept(incoming: readonly Batch[], kept: readonly Batch[]):
   const repeats = new Set<Batch>();
   let unpaired = kept;
   for (const keyOf of [settingAndResult, setting]) {
-    const byKey = new Map<string, Batch[]>();
-    for (const batch of unpaired) {
-      const key = keyOf(batch);
-      if (!byKey.get(key)?.push(batch)) byKey.set(key, [batch]);
-    }
+    const byKey = groupBy(unpaired, keyOf);
     for (const batch of incoming) {
       if (!repeats.has(batch) && byKey.get(keyOf(batch))?.pop()) repeats.add(batch);
     }

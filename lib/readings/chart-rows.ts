@@ -6,6 +6,7 @@ import { HUMIDITY_BAND, TEMP_BAND_C } from '@/lib/readings/bands';
 import type { FlaggedReading } from '@/lib/readings/flagged';
 import type { LoggerInterval } from '@/lib/records/logger-interval';
 import { dayNumbers, type Plan } from '@/lib/schedule/plan';
+import { slicesOf } from '@/lib/slices-of';
 import { shownDegrees, type TemperatureUnit } from '@/lib/units/temperature';
 
 /** More dots than this cannot be told apart on a phone. */
@@ -37,8 +38,8 @@ type Mark = Omit<ChartRow, 'low' | 'high'>;
 function peaksAndDips<T extends { reading: number }>(marks: T[]): T[] {
   const groupSize = Math.ceil((2 * marks.length) / MOST_DOTS);
   const kept = new Set<T | undefined>();
-  for (let start = 0; start < marks.length; start += groupSize) {
-    const group = marks.slice(start, start + groupSize).sort((a, b) => a.reading - b.reading);
+  for (const group of slicesOf(marks, groupSize)) {
+    group.sort((a, b) => a.reading - b.reading);
     kept.add(group[0]).add(group.at(-1));
   }
   return marks.filter((mark) => kept.has(mark));

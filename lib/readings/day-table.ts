@@ -1,4 +1,5 @@
 import { type CalendarDate, dateOf, type Moment } from '@/lib/dates/calendar';
+import { groupBy } from '@/lib/group-by';
 import { loggerDays, type LoggerSummary } from '@/lib/logger/summaries';
 import { type FlaggedReading, flagReadings, isOutOfRange } from '@/lib/readings/flagged';
 import type { Batch } from '@/lib/records/batch';
@@ -71,15 +72,6 @@ export function plannedDays(batch: Batch): PlannedDay[] {
   );
 }
 
-function byDate<T>(entries: readonly T[], at: (entry: T) => Moment): Map<CalendarDate, T[]> {
-  const days = new Map<CalendarDate, T[]>();
-  for (const entry of entries) {
-    const date = dateOf(at(entry));
-    if (!days.get(date)?.push(entry)) days.set(date, [entry]);
-  }
-  return days;
-}
-
 /** The plan with what was logged, and a row for each day past the hatch day as it comes. */
 export function dayTable(
   batch: Batch,
@@ -88,8 +80,8 @@ export function dayTable(
   unit: TemperatureUnit,
 ): TableDay[] {
   const plan = planOf(batch);
-  const readings = byDate(flagReadings(logs.readings, plan, unit), ({ at }) => at);
-  const turns = byDate(logs.turns, (at) => at);
+  const readings = groupBy(flagReadings(logs.readings, plan, unit), ({ at }) => dateOf(at));
+  const turns = groupBy(logs.turns, dateOf);
   const logger = loggerDays(logs.intervals, plan, unit);
 
   const end = isRunning(batch) ? today : (batch.outcome?.hatchedOn ?? batch.abandonedOn);
