@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/context/format-context';
-import { aboutDuration, type LoggerSummary, type MeasureSummary } from '@/lib/logger/summaries';
+import { aboutDuration } from '@/lib/dates/format';
+import type { LoggerSummary, MeasureSummary } from '@/lib/logger/summaries';
 
 function timeOutside(name: string, summary: MeasureSummary | null): string[] {
   const spells = { high: summary?.minutesHigh, low: summary?.minutesLow };

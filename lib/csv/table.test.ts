@@ -4,7 +4,8 @@ import Papa from 'papaparse';
 import { importableText } from '@/lib/import/limits';
 import { unwatched } from '@/test/support/importing';
 
-import { eachRow, openTable } from './table';
+import { openTable } from './open-table';
+import { eachRow } from './table';
 
 async function rowsOf(text: string) {
   const rows: [number, ...string[]][] = [];

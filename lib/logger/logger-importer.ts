@@ -1,4 +1,6 @@
-import { eachRow, openTable, refusePaddedSplitNumbers, type Table } from '@/lib/csv/table';
+import { openTable } from '@/lib/csv/open-table';
+import { refusePaddedSplitNumbers } from '@/lib/csv/split-numbers';
+import { eachRow, type Table } from '@/lib/csv/table';
 import { type CalendarDate, momentAt } from '@/lib/dates/calendar';
 import { longDate } from '@/lib/dates/format';
 import { KeeperError } from '@/lib/errors';

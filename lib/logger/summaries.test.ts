@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { aboutDuration } from '@/lib/dates/format';
 import type { LoggerInterval, Spread } from '@/lib/records/logger-interval';
 import { planOf } from '@/lib/schedule/plan';
 import { aBatch } from '@/test/support/farm-builder';
 
 import { loggerSeries } from './series';
-import { aboutDuration, loggerDays, loggerTotal } from './summaries';
+import { loggerDays, loggerTotal } from './summaries';
 import { minutesOf, momentOf } from './wall-minutes';
 
 const plan = planOf(aBatch());

@@ -121,12 +121,3 @@ export function loggerTotal(days: Iterable<LoggerSummary>): LoggerSummary | null
     humidity: humidities.length > 0 ? combined(humidities) : null,
   };
 }
-
-/** "about 7 min", "about 2 h 10 min", "about 31 h". */
-export function aboutDuration(minutes: number): string {
-  if (minutes < 60) return `about ${minutes} min`;
-  const step = minutes < 600 ? 10 : 60;
-  const rounded = Math.round(minutes / step) * step;
-  const rest = rounded % 60;
-  return `about ${Math.floor(rounded / 60)} h${rest > 0 ? ` ${rest} min` : ''}`;
-}

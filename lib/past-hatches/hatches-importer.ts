@@ -1,23 +1,16 @@
-import { allBirds } from '@/lib/birds/catalogue';
-import { cellText, quoted } from '@/lib/csv/cell-text';
+import { quoted } from '@/lib/csv/cell-text';
+import { openTable } from '@/lib/csv/open-table';
 import type { Row } from '@/lib/csv/slices';
-import {
-  columnsOf,
-  eachRow,
-  hasSplitNumbers,
-  isAside,
-  openTable,
-  type Table,
-} from '@/lib/csv/table';
+import { hasSplitNumbers } from '@/lib/csv/split-numbers';
+import { columnsOf, eachRow, isAside, type Table } from '@/lib/csv/table';
 import { KeeperError } from '@/lib/errors';
 import { chosenOrder } from '@/lib/import/common-questions';
 import { type Answers, type Importer, type Preview, valuesOf } from '@/lib/import/importer';
 import { ASIDE_REASON, type RowNote, RowNotes, SPLIT_REASON } from '@/lib/import/row-notes';
-import { batchFromRow, type Stamps } from '@/lib/past-hatches/batch-from-row';
+import { BatchMaker, type Destination } from '@/lib/past-hatches/batch-maker';
 import { describeHatches } from '@/lib/past-hatches/describe';
 import { countFields } from '@/lib/past-hatches/fields';
 import { type HatchLayout, HatchRow } from '@/lib/past-hatches/hatch-row';
-import { birdNamed, matchId, newIncubator } from '@/lib/past-hatches/matching';
 import {
   chosenColumns,
   decimalMarks,
@@ -28,17 +21,10 @@ import { alreadyKept } from '@/lib/past-hatches/repeats';
 import { saveHatches } from '@/lib/past-hatches/save-hatches';
 import type { Progress } from '@/lib/progress';
 import type { Batch } from '@/lib/records/batch';
-import type { Farm } from '@/lib/records/farm';
-import type { Incubator } from '@/lib/records/incubator';
 import type { Format } from '@/lib/units/format';
 
 export const MOST_HATCHES = 10_000;
 const ROWS_AT_A_TIME = 100;
-
-interface Destination extends Stamps {
-  farm: Farm;
-  format: Format;
-}
 
 interface NumberedSheet extends HatchSheet {
   numbers: number[];
@@ -75,48 +61,6 @@ async function readSheet(
     onProgress,
   );
   return { columns: columnsOf(table), rows, numbers, notes: notes.list() };
-}
-
-/** Makes batches from rows, with the birds and incubators that the keeper matched. */
-class BatchMaker {
-  readonly newIncubators = new Map<string, Incubator>();
-
-  constructor(
-    private readonly values: Answers,
-    private readonly destination: Destination,
-  ) {}
-
-  /** Undefined when the row's bird is to be left out. */
-  make(row: HatchRow): Batch | undefined {
-    const birds = allBirds(this.destination.farm.birds);
-    const answer = this.values[matchId('bird', row.cell('bird'))];
-    const bird = birds.find(({ id }) => id === answer);
-    if (!bird) return undefined;
-    // "Silkie", once matched to Chicken, lives on as the breed.
-    const breed = birdNamed(birds, cellText(row.cell('bird'))) ? undefined : row.text('bird');
-    return batchFromRow(row, { bird, breed, incubator: this.incubator(row) }, this.destination);
-  }
-
-  private incubator(row: HatchRow): Incubator {
-    const { farm, newId } = this.destination;
-    const key = matchId('incubator', row.cell('incubator'));
-    const known =
-      farm.incubators.find(({ id }) => id === this.values[key]) ?? this.newIncubators.get(key);
-    if (known) return known;
-    const added = newIncubator(row.text('incubator') ?? '', this.values[key], newId());
-    this.newIncubators.set(key, added);
-    return added;
-  }
-}
-
-/** The new incubators that these batches use, each with room for its largest. */
-function sizedFor(batches: readonly Batch[], incubators: Iterable<Incubator>): Incubator[] {
-  return [...incubators].flatMap((incubator) => {
-    const own = batches.filter((batch) => batch.incubator.id === incubator.id);
-    return own.length > 0
-      ? { ...incubator, capacity: Math.max(...own.map(({ eggsSet }) => eggsSet)) }
-      : [];
-  });
 }
 
 async function preview(
@@ -161,7 +105,7 @@ async function preview(
       );
     else batches.push(batch);
   }
-  const incubators = sizedFor(batches, maker.newIncubators.values());
+  const incubators = maker.incubatorsFor(batches);
   const unused = sheet.columns.filter(({ index }) => !Object.values(columns).includes(index));
   return {
     ...describeHatches(batches, unused, destination.format),

@@ -1,5 +1,5 @@
+import { aboutDuration } from '@/lib/dates/format';
 import type { Measure } from '@/lib/logger/runs';
-import { aboutDuration } from '@/lib/logger/summaries';
 import type { Held } from '@/lib/report/climate';
 import { type Evidence, levelText } from '@/lib/report/evidence';
 import type { Format } from '@/lib/units/format';

@@ -1,5 +1,5 @@
+import { aboutDuration } from '@/lib/dates/format';
 import type { Measure } from '@/lib/logger/runs';
-import { aboutDuration } from '@/lib/logger/summaries';
 import type { Weighing } from '@/lib/records/weighing';
 import { type Climate, type ClimateLogs, climateOf, type Held } from '@/lib/report/climate';
 import type { HatchedBatch } from '@/lib/report/egg-fates';
