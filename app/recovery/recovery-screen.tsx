@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { DriveListSheet } from '@/components/backup/drive-list-sheet';
+import { RestoreDriveRow } from '@/components/backup/restore-drive-row';
 import { RestoreFileRow } from '@/components/backup/restore-file-row';
 import { RestoreSheet } from '@/components/backup/restore-sheet';
 import { StartAfreshSheet } from '@/components/backup/start-afresh-sheet';
@@ -20,7 +20,7 @@ export default function RecoveryScreen(): ReactElement {
   const problem = useFarmState((state) => state.problem);
   const [tries, setTries] = useState(0);
   const [snapshot, setSnapshot] = useState<Uint8Array | null>(null);
-  const [sheet, setSheet] = useState<'snapshot' | 'drive' | 'afresh' | null>(null);
+  const [sheet, setSheet] = useState<'snapshot' | 'afresh' | null>(null);
   const close = (): void => setSheet(null);
 
   useEffect(() => {
@@ -45,22 +45,13 @@ export default function RecoveryScreen(): ReactElement {
           />
         )}
         <RestoreFileRow />
-        {drive && (
-          <ListRow
-            icon="download-cloud"
-            tone="info"
-            title="Restore from Google Drive"
-            hint="Choose a backup by its date"
-            onPress={() => setSheet('drive')}
-          />
-        )}
+        {drive && <RestoreDriveRow openDrive={drive} />}
       </RowGroup>
       <Button label="Start with no records" variant="outline" onPress={() => setSheet('afresh')} />
 
       {sheet === 'snapshot' && (
         <RestoreSheet source={{ kind: 'snapshot', file: files.snapshot }} onClose={close} />
       )}
-      {sheet === 'drive' && drive && <DriveListSheet openDrive={drive} onClose={close} />}
       {sheet === 'afresh' && <StartAfreshSheet snapshot={snapshot} onClose={close} />}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { BackupFileSheet } from '@/components/backup/backup-file-sheet';
-import { DriveListSheet } from '@/components/backup/drive-list-sheet';
 import { DriveUploadSheet } from '@/components/backup/drive-upload-sheet';
 import { LastBackupCard } from '@/components/backup/last-backup-card';
+import { RestoreDriveRow } from '@/components/backup/restore-drive-row';
 import { RestoreFileRow } from '@/components/backup/restore-file-row';
 import { RestoreSheet } from '@/components/backup/restore-sheet';
 import { ListRow } from '@/components/ui/list-row';
@@ -16,9 +16,7 @@ import { dateAndTime } from '@/lib/backup/wording';
 export default function BackupScreen(): ReactElement {
   const { drive, files } = useServices();
   const replacedAt = useFarmState(({ history }) => history.replacedAt);
-  const [sheet, setSheet] = useState<'file' | 'upload' | 'list' | 'goBack' | 'snapshot' | null>(
-    null,
-  );
+  const [sheet, setSheet] = useState<'file' | 'upload' | 'goBack' | 'snapshot' | null>(null);
   const close = (): void => setSheet(null);
 
   return (
@@ -45,13 +43,7 @@ export default function BackupScreen(): ReactElement {
             hint="Earlier backups are kept"
             onPress={() => setSheet('upload')}
           />
-          <ListRow
-            icon="download-cloud"
-            tone="info"
-            title="Restore from Google Drive"
-            hint="Choose a backup by its date"
-            onPress={() => setSheet('list')}
-          />
+          <RestoreDriveRow openDrive={drive} />
         </RowGroup>
       ) : (
         <RowGroup title="Google Drive" icon="cloud">
@@ -87,7 +79,6 @@ export default function BackupScreen(): ReactElement {
       )}
       {sheet === 'file' && <BackupFileSheet onClose={close} />}
       {sheet === 'upload' && drive && <DriveUploadSheet openDrive={drive} onClose={close} />}
-      {sheet === 'list' && drive && <DriveListSheet openDrive={drive} onClose={close} />}
       {sheet === 'goBack' && replacedAt ? (
         <RestoreSheet source={{ kind: 'replaced', replacedAt }} onClose={close} />
       ) : null}
