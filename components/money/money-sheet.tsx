@@ -11,8 +11,8 @@ import { useFormat } from '@/context/format-context';
 import { useServices } from '@/context/services-context';
 import { useToday } from '@/context/today-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { updateBatch, updateSettings, withoutRecord, withRecord } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
+import { addEntry, removeEntry, saveEntry } from '@/lib/money/entries';
 import { type EntryDraft, entryForm, entryValues } from '@/lib/money/entry-form';
 import type { Batch } from '@/lib/records/batch';
 import { COST_KINDS, MONEY_KIND_NAMES } from '@/lib/records/kinds';
@@ -58,19 +58,8 @@ export default function MoneySheet({ batch, side, entry, onClose }: MoneySheetPr
 
   async function save(draft: EntryDraft): Promise<void> {
     const saved = { id: entry?.id ?? newId(), ...draft };
-    await store.change((farm) => {
-      const next = updateBatch(farm, batch.id, ({ money }) => ({
-        money: withRecord(money, saved),
-      }));
-      return draft.power && !entry ? updateSettings(next, { tariff: draft.power.tariff }) : next;
-    });
+    await store.change((farm) => (entry ? saveEntry : addEntry)(farm, batch.id, saved));
     notify.success(side === 'sale' ? 'Sale saved' : 'Cost saved');
-  }
-
-  function remove(id: string): Promise<void> {
-    return store.change((farm) =>
-      updateBatch(farm, batch.id, ({ money }) => ({ money: withoutRecord(money, id) })),
-    );
   }
 
   return (
@@ -83,7 +72,7 @@ export default function MoneySheet({ batch, side, entry, onClose }: MoneySheetPr
       submitLabel={`Save ${side}`}
       onSubmit={save}
       onClose={onClose}
-      onDelete={entry && (() => remove(entry.id))}
+      onDelete={entry && (() => store.change((farm) => removeEntry(farm, batch.id, entry.id)))}
       deleteLabel={`Delete ${side}`}
     >
       {side === 'cost' && (
