@@ -45,6 +45,12 @@ test('a picked file keeps the name that the keeper knows it by', async () => {
   expect(await files.pick()).toBeNull();
 });
 
+test('a file that Windows saved reads as it does in a browser', async () => {
+  const bytes = new Uint8Array(Buffer.from('Time,Temp (°C)\n08:00,37.5', 'latin1'));
+  const saved = await files.save({ name: 'log.csv', mimeType: 'text/csv', bytes });
+  expect(await saved?.text()).toBe('Time,Temp (\ufffdC)\n08:00,37.5');
+});
+
 test('shares the latest bytes from a file address', async () => {
   await files.share(aFile('one'));
   await files.share(aFile('two'));

@@ -5,7 +5,13 @@ import { snapshotFile } from '@/device/snapshot-file';
 import type { Files, ReadableFile } from '@/lib/services/files';
 
 function readable(name: string, file: File): ReadableFile {
-  return { name, size: file.size, bytes: () => file.bytes(), text: () => file.text() };
+  return {
+    name,
+    size: file.size,
+    bytes: () => file.bytes(),
+    // On iOS the file's own `text()` throws on a byte that is not UTF-8, such as Windows's "°".
+    text: async () => new TextDecoder().decode(await file.bytes()),
+  };
 }
 
 /** iOS refuses a name that is taken, so "farm.zip" becomes "farm (2).zip". */

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { Platform } from 'react-native';
 
 const isAndroid = Platform.OS === 'android';
@@ -45,7 +47,9 @@ class File extends Entry {
   }
 
   async text() {
-    return Buffer.from(await this.bytes()).toString();
+    const bytes = Buffer.from(await this.bytes());
+    if (!isAndroid && !isUtf8(bytes)) throw new Error('The text encoding cannot be determined');
+    return bytes.toString();
   }
 
   delete() {
