@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -52,11 +52,6 @@ export function FormSheet<Values extends FieldValues, Output>({
     onClose();
   }
 
-  function askToDelete(): void {
-    Keyboard.dismiss();
-    setQuestion('delete');
-  }
-
   function leave(): void {
     if (busy) return;
     if (isDirty) setQuestion('discard');
@@ -77,7 +72,7 @@ export function FormSheet<Values extends FieldValues, Output>({
                 tone="danger"
                 label={deleteLabel}
                 disabled={busy}
-                onPress={askToDelete}
+                onPress={() => setQuestion('delete')}
                 className="h-14 w-14 rounded-2xl"
               />
             )}

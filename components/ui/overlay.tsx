@@ -7,7 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 
 import { ToastHost } from '@/components/ui/toast';
 import { ThemeScope } from '@/context/theme-context';
@@ -48,6 +48,11 @@ export function Overlay({ label, onClose, children }: Layer): ReactElement | nul
     coverParent?.(stack);
     return () => coverParent?.(null);
   }, [coverParent, stack]);
+
+  // A covered field would keep the keyboard up, over a sheet that never heard it open.
+  useLayoutEffect(() => {
+    if (coverParent) Keyboard.dismiss();
+  }, [coverParent]);
 
   if (coverParent) return null;
   return (
