@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { SignInSheet } from '@/components/stories/sign-in-sheet';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Overlay } from '@/components/ui/overlay';
 import { notify } from '@/components/ui/toast';
 import { useCommunity, useSignedIn } from '@/context/community-context';
 import { useShowChange } from '@/hooks/use-stories';
@@ -87,41 +88,46 @@ export function StoryActions({ story }: StoryActionsProps): ReactElement {
           />
         </>
       )}
-      {!account && (sheet === 'delete' || sheet === 'report') && (
-        <SignInSheet title={`Sign in to ${sheet}`} onClose={close} />
-      )}
-      {account && sheet === 'delete' && (
-        <ConfirmSheet
-          icon="trash-2"
-          title="Delete this story?"
-          body="The story and its photos are removed for everyone. This cannot be undone."
-          confirmLabel="Delete story"
-          busyLabel="Deleting…"
-          onConfirm={remove}
-          onClose={close}
-        />
-      )}
-      {account && sheet === 'report' && (
-        <ConfirmSheet
-          icon="flag"
-          title="Report this story?"
-          body="Report spam, abuse or advice that could harm birds. A moderator will look at it, and the author is not told who reported it."
-          confirmLabel="Report story"
-          busyLabel="Reporting…"
-          onConfirm={report}
-          onClose={close}
-        />
-      )}
-      {sheet === 'hideAuthor' && (
-        <ConfirmSheet
-          icon="eye-off"
-          tone="warning"
-          title={`Hide ${story.authorDisplayName}?`}
-          body="Their stories will no longer show on this phone, and they are not told. You can undo this in Settings, under Account."
-          confirmLabel="Hide author"
-          onConfirm={hideAuthor}
-          onClose={close}
-        />
+      {/* One overlay, as iOS cannot open the question's Modal while it closes the sign-in's. */}
+      {sheet && (
+        <Overlay label={story.title} onClose={close}>
+          {!account && (sheet === 'delete' || sheet === 'report') && (
+            <SignInSheet title={`Sign in to ${sheet}`} onClose={close} />
+          )}
+          {account && sheet === 'delete' && (
+            <ConfirmSheet
+              icon="trash-2"
+              title="Delete this story?"
+              body="The story and its photos are removed for everyone. This cannot be undone."
+              confirmLabel="Delete story"
+              busyLabel="Deleting…"
+              onConfirm={remove}
+              onClose={close}
+            />
+          )}
+          {account && sheet === 'report' && (
+            <ConfirmSheet
+              icon="flag"
+              title="Report this story?"
+              body="Report spam, abuse or advice that could harm birds. A moderator will look at it, and the author is not told who reported it."
+              confirmLabel="Report story"
+              busyLabel="Reporting…"
+              onConfirm={report}
+              onClose={close}
+            />
+          )}
+          {sheet === 'hideAuthor' && (
+            <ConfirmSheet
+              icon="eye-off"
+              tone="warning"
+              title={`Hide ${story.authorDisplayName}?`}
+              body="Their stories will no longer show on this phone, and they are not told. You can undo this in Settings, under Account."
+              confirmLabel="Hide author"
+              onConfirm={hideAuthor}
+              onClose={close}
+            />
+          )}
+        </Overlay>
       )}
     </View>
   );
