@@ -1,4 +1,6 @@
 const APP_ID = 'app.pipday';
+// Both stores want a higher number with every upload.
+const BUILD_NUMBER = 1;
 const GREEN = '#137537';
 
 module.exports = {
@@ -12,6 +14,7 @@ module.exports = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // AsyncStorage opts out of device backups unless told otherwise.
@@ -19,6 +22,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -29,10 +33,14 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
     ['./plugins/with-storage-cap', { megabytes: 512 }],
+    // The words are English, so a phone set to Arabic or Urdu must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: GREEN }],
     [
       'expo-splash-screen',

@@ -32,8 +32,10 @@ test('Android asks for what reminders and Stories need, and removes what librari
   );
   expect(asked).toEqual(['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE']);
   expect(removed).toEqual([
+    'ACCESS_WIFI_STATE',
     'CAMERA',
     'READ_EXTERNAL_STORAGE',
+    'RECEIVE',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',
@@ -57,4 +59,9 @@ test('Android’s storage cap is raised', () => {
 
 test('records are part of an iPhone’s own backup', () => {
   expect(infoPlist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+});
+
+test('a right-to-left language does not mirror the layout', () => {
+  expect(infoPlist()).toMatch(/_supportsRTL<\/key>\s*<false\/>/);
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/_supportsRTL"[^>]*>false</);
 });
