@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -28,7 +28,8 @@ export function EggFields({ editor, draft }: DraftProps): ReactElement {
         control={control}
         name="eggsSet"
         label="Eggs set"
-        autoFocus={draft.eggsSet === 0}
+        // This step would make no room for a keyboard that stayed up from the last one.
+        autoFocus={draft.eggsSet === 0 && !Keyboard.isVisible()}
       />
       <View>
         <DateField
