@@ -1,34 +1,19 @@
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { shiftDate, toCalendarDate, toMoment } from '@/lib/dates/calendar';
 
 import { openStore } from '../support/farm-builder';
 import { phoneStorage } from './doubles/async-storage';
 import { centre } from './doubles/notifications';
+import { launch, tap } from './launch';
 
-// The toasts' gestures and animations need native code.
-jest.mock('@/components/ui/toaster', () => ({
-  __esModule: true,
-  default: () => null,
-  showNotice() {},
-}));
-
-// Each screen is compiled when it is first opened, which is slow on a cold cache.
-configure({ asyncUtilTimeout: 120_000 });
-
-const tap = async (text: string) => fireEvent.press((await screen.findAllByText(text))[0]);
 const type = async (label: RegExp, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const pending = (title: string) =>
   [...centre.pending.values()].find(({ content }) => content.title === title);
 
 test('a batch started in the shipped app is stored, and its reminders reach the phone', async () => {
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('@/index');
-  // Expo registers an error screen under the same name first.
-  const App = register.mock.calls.findLast(([name]) => name === 'main')![1]();
-  render(<App />);
+  launch();
 
   await tap('Start batch');
   await tap('Chicken');
@@ -51,4 +36,4 @@ test('a batch started in the shipped app is stored, and its reminders reach the 
   expect(toMoment(lockdown.trigger.date)).toBe(`${shiftDate(today, 18)}T08:00`);
   expect(lockdown.content.data).toEqual({ batchId: batches[0].id });
   expect(pending('Hatch day: Chicken')).toBeDefined();
-}, 600_000);
+});
