@@ -14,11 +14,9 @@ import { Segments } from '@/components/ui/segments';
 import { useFarm } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
 import { useBatch, useBatchStatus } from '@/hooks/use-batch';
-import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
+import { batchTitle, birdAndBreed, machineNameOn } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import type { BatchTab, RouteProps } from '@/lib/routes';
-import { machineIdOn } from '@/lib/schedule/plan';
-import { isRunning } from '@/lib/schedule/status';
 import { counted } from '@/lib/text';
 
 const ActionsTab = lazy(() => import('@/components/batch/actions-tab'));
@@ -53,8 +51,7 @@ function TabBody({ batch, tab }: BatchViewProps): ReactElement {
 function BatchView({ batch, tab }: BatchViewProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const machineId = isRunning(batch) ? machineIdOn(batch, today) : batch.incubator.id;
-  const machine = useFarm(({ incubators }) => incubatorName(incubators, machineId));
+  const machine = useFarm(({ incubators }) => machineNameOn(incubators, batch, today));
   const steps = stepsAtHand(tab, useBatchStatus(batch));
   const facts = [batch.name && birdAndBreed(batch), counted(batch.eggsSet, 'egg'), machine];
   return (

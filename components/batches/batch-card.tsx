@@ -7,9 +7,9 @@ import { ShelfCard } from '@/components/batches/shelf-card';
 import { useFarm } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
 import { longDate, shortDate } from '@/lib/dates/format';
-import { batchTitle, birdAndBreed, incubatorName } from '@/lib/farm/names';
+import { batchTitle, birdAndBreed, machineNameOn } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
-import { machineIdOn, planOf } from '@/lib/schedule/plan';
+import { planOf } from '@/lib/schedule/plan';
 import { dayCounter, isRunning, statusOf } from '@/lib/schedule/status';
 
 // A brooding batch is listed as its brooder, never as this card.
@@ -26,7 +26,7 @@ export function BatchCard({ batch }: BatchCardProps): ReactElement {
   const running = isRunning(batch);
   const facts = [
     batch.name && birdAndBreed(batch),
-    incubatorName(incubators, running ? machineIdOn(batch, today) : batch.incubator.id),
+    machineNameOn(incubators, batch, today),
     running && `Set ${shortDate(batch.setDate)}`,
   ];
 

@@ -11,7 +11,7 @@ import type { BirdValues } from '@/lib/birds/bird-form';
 import { wholeField } from '@/lib/forms/fields';
 import type { Bird } from '@/lib/records/bird';
 import { LIMITS } from '@/lib/records/kinds';
-import { dayNumbers } from '@/lib/schedule/plan';
+import { dayNumbers, lockdownDayOf } from '@/lib/schedule/plan';
 
 const PAIRS = 'flex-row flex-wrap gap-3';
 const DAYS_BEFORE = dayNumbers(
@@ -48,7 +48,7 @@ export function BirdFields({ control, preview }: BirdFieldsProps): ReactElement 
           variant="segments"
           options={DAYS_BEFORE.map((before) => ({
             value: `${before}`,
-            label: `${days - before + 1}`,
+            label: `${lockdownDayOf({ incubationDays: days, lockdownDaysBefore: before })}`,
           }))}
           hint="Turning stops and the humidity goes up."
         />

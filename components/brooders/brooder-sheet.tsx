@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BirdMark } from '@/components/birds/bird-mark';
+import { birdOption } from '@/components/birds/bird-option';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
@@ -12,7 +12,7 @@ import { useFormat } from '@/context/format-context';
 import { useServices } from '@/context/services-context';
 import { useToday } from '@/context/today-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { PRESET_BIRDS } from '@/lib/birds/presets';
+import { allBirds } from '@/lib/birds/catalogue';
 import { type BrooderDraft, brooderForm } from '@/lib/brooders/brooder-forms';
 import { KeeperError } from '@/lib/errors';
 import { updateBrooder } from '@/lib/farm/edits';
@@ -34,7 +34,7 @@ export default function BrooderSheet({ batch, brooder, onClose }: BrooderSheetPr
   const today = useToday();
   const navigation = useNavigation();
   const { newId } = useServices();
-  const birds = [...useFarm((farm) => farm.birds), ...PRESET_BIRDS];
+  const birds = allBirds(useFarm((farm) => farm.birds));
   const hatched = batch?.outcome?.hatched;
   const ownBird = (brooder ?? batch)?.bird;
   const form = useSchemaForm(brooderForm(format, { hatched, losses: brooder?.losses ?? [] }), {
@@ -74,11 +74,7 @@ export default function BrooderSheet({ batch, brooder, onClose }: BrooderSheetPr
           name="birdId"
           label="Bird"
           placeholder="Choose a bird"
-          options={birds.map(({ id, name, group }) => ({
-            value: id,
-            label: name,
-            leading: <BirdMark group={group} size={36} />,
-          }))}
+          options={birds.map((bird) => ({ ...birdOption(bird), hint: undefined }))}
         />
       )}
       <NumberField control={control} name="chicks" label="Chicks" whole />

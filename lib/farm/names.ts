@@ -1,6 +1,9 @@
+import type { CalendarDate } from '@/lib/dates/calendar';
 import { shortDate } from '@/lib/dates/format';
 import type { Batch } from '@/lib/records/batch';
 import type { Incubator } from '@/lib/records/incubator';
+import { machineIdOn } from '@/lib/schedule/plan';
+import { isRunning } from '@/lib/schedule/status';
 import { nameKey } from '@/lib/text';
 
 /** "Chicken", or "Chicken · Sussex". */
@@ -30,6 +33,16 @@ export function listOfTitles(batches: readonly Batch[]): string {
 
 export function incubatorName(incubators: readonly Incubator[], id: string): string {
   return incubators.find((incubator) => incubator.id === id)?.name ?? '';
+}
+
+/** Where a running batch's eggs are today, or where an ended one's were set. */
+export function machineNameOn(
+  incubators: readonly Incubator[],
+  batch: Batch,
+  today: CalendarDate,
+): string {
+  const id = isRunning(batch) ? machineIdOn(batch, today) : batch.incubator.id;
+  return incubatorName(incubators, id);
 }
 
 /** "Barn", or "Barn, then Hatcher". */
