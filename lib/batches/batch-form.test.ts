@@ -10,7 +10,6 @@ import { shiftDate } from '@/lib/dates/calendar';
 import { INCUBATOR_TYPES } from '@/lib/records/kinds';
 import { furtherTurningTimes } from '@/lib/reminders/turning-times';
 import { planOf } from '@/lib/schedule/plan';
-import { createFormat } from '@/lib/units/format';
 import {
   aBatch,
   aBrooder,
@@ -20,10 +19,10 @@ import {
   anOutcome,
   preset,
 } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
 const today = '2027-03-10';
-const formatIn = (unit) =>
-  createFormat({ locale: 'de-DE', currency: 'EUR', unit, decimalMark: ',' });
+const formatIn = (unit) => formatFor({ locale: 'de-DE', currency: 'EUR', unit, decimalMark: ',' });
 const contextOf = (parts, original?) => ({
   farm: aFarm(parts),
   format: formatIn('C'),

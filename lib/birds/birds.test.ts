@@ -7,11 +7,10 @@ import { SYNONYMS } from '@/lib/birds/other-names';
 import { PRESET_BIRDS } from '@/lib/birds/presets';
 import { birdNamed } from '@/lib/past-hatches/matching';
 import { birdSchema } from '@/lib/records/bird';
-import { createFormat } from '@/lib/units/format';
 import { aBatch, aBrooder, aFarm, preset } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const formatIn = (unit) =>
-  createFormat({ locale: 'fr-FR', currency: 'EUR', unit, decimalMark: ',' });
+const formatIn = (unit) => formatFor({ locale: 'fr-FR', currency: 'EUR', unit, decimalMark: ',' });
 const teal = { ...preset('duck'), id: 'teal', name: 'Teal', isCustom: true };
 
 function submit(typed) {

@@ -1,6 +1,6 @@
 import { brooderForm, lossForm } from '@/lib/brooders/brooder-forms';
 import { aBrooder } from '@/test/support/farm-builder';
-import { formatFor } from '@/test/support/importing';
+import { formatFor } from '@/test/support/format';
 
 const losses = [{ id: 'first', date: '2027-03-04', count: 3 }];
 const refusals = ({ error }) =>

@@ -11,7 +11,8 @@ import {
   aReading,
   placedIn,
 } from '@/test/support/farm-builder';
-import { formatFor, storeHolding, unwatched } from '@/test/support/importing';
+import { formatFor } from '@/test/support/format';
+import { storeHolding, unwatched } from '@/test/support/importing';
 
 import { exportFile } from './export-file';
 import type { ExportKind } from './export-job';

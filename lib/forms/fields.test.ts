@@ -2,10 +2,9 @@ import fc from 'fast-check';
 
 import { moneyField, optionalField, temperatureField, wholeField } from '@/lib/forms/fields';
 import { LIMITS } from '@/lib/records/kinds';
-import { createFormat } from '@/lib/units/format';
+import { formatFor } from '@/test/support/format';
 
-const formatIn = (unit: 'C' | 'F') =>
-  createFormat({ locale: 'en-US', decimalMark: '.', currency: 'USD', unit });
+const formatIn = (unit: 'C' | 'F') => formatFor({ locale: 'en-US', currency: 'USD', unit });
 const format = formatIn('C');
 const messageOf = (result: { error?: { issues: { message: string }[] } }) =>
   result.error?.issues[0].message;

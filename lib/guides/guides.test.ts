@@ -5,12 +5,11 @@ import { GUIDE_TITLES } from '@/constants/guides/titles';
 import { guideForDay } from '@/lib/guides/guide-for-day';
 import { inKeeperUnits } from '@/lib/guides/keeper-units';
 import { indexGuides, searchGuides } from '@/lib/guides/search';
-import { createFormat } from '@/lib/units/format';
 import { aBatch, preset } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const region = { locale: 'en-GB', currency: 'GBP', decimalMark: '.' } as const;
-const C = createFormat({ ...region, unit: 'C' });
-const F = createFormat({ ...region, unit: 'F' });
+const C = formatFor();
+const F = formatFor({ unit: 'F' });
 const inC = indexGuides(inKeeperUnits(STAGES, C));
 const inF = indexGuides(inKeeperUnits(STAGES, F));
 

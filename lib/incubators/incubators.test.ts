@@ -8,7 +8,6 @@ import { eggsOn, loadsFrom, staysIn } from '@/lib/incubators/occupancy';
 import { machineWarnings, sharingWarnings } from '@/lib/incubators/warnings';
 import { consequencesOf } from '@/lib/incubators/wording';
 import { machineIdOn, planOf } from '@/lib/schedule/plan';
-import { createFormat } from '@/lib/units/format';
 import { sumOf } from '@/lib/units/rounding';
 import {
   aBatch,
@@ -18,9 +17,10 @@ import {
   placedIn,
   preset,
 } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
 const TODAY = '2027-03-01';
-const format = createFormat({ locale: 'en-GB', currency: 'GBP', unit: 'C', decimalMark: '.' });
+const format = formatFor();
 const barn = anIncubator();
 const box = anIncubator({ id: 'box', name: 'Box', type: 'stillAir' });
 const inBox = { id: 'box', type: 'stillAir' };

@@ -6,7 +6,8 @@ import type { Answers } from '@/lib/import/importer';
 import { rowNumbers, rowsWith } from '@/lib/import/row-notes';
 import type { FarmStore } from '@/lib/store/farm-store';
 import { aBatch, aFarm } from '@/test/support/farm-builder';
-import { asked, fixture, formatFor, storeHolding, unwatched } from '@/test/support/importing';
+import { formatFor } from '@/test/support/format';
+import { asked, fixture, storeHolding, unwatched } from '@/test/support/importing';
 
 import { openLoggerFile } from './logger-importer';
 import { minutesOf, momentOf } from './wall-minutes';

@@ -4,10 +4,10 @@ import { entryForm, entryValues } from '@/lib/money/entry-form';
 import { financesFrom, financesOf } from '@/lib/money/finances';
 import { breakEven, electricityCost } from '@/lib/money/workings';
 import { MONEY_KINDS } from '@/lib/records/kinds';
-import { createFormat } from '@/lib/units/format';
 import { anEntry, anOutcome } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const format = createFormat({ locale: 'en-US', decimalMark: '.', currency: 'USD', unit: 'C' });
+const format = formatFor({ locale: 'en-US', currency: 'USD' });
 
 function exactlyRounded(top: bigint, bottom: bigint) {
   const size = ((top < 0n ? -top : top) * 2n + bottom) / (bottom * 2n);

@@ -6,10 +6,10 @@ import { saveIncubator } from '@/lib/incubators/machines';
 import { abandonBatch, resumeBatch, withoutOutcome } from '@/lib/outcomes/endings';
 import { outcomeForm, outcomeValues } from '@/lib/outcomes/outcome-form';
 import { standingOf, waitingAdvice } from '@/lib/outcomes/standing';
-import { createFormat } from '@/lib/units/format';
 import { aBatch, aBrooder, aFarm, anIncubator, anOutcome } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const format = createFormat({ unit: 'C', locale: 'en-GB', currency: 'GBP', decimalMark: '.' });
+const format = formatFor();
 const today = '2027-03-22';
 const first = { id: 'first', day: 7, fertile: 19, clear: 3, earlyDead: 2 };
 const candled = aBatch({ candlings: [first] });

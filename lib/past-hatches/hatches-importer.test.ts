@@ -11,7 +11,8 @@ import { batchChores } from '@/lib/schedule/chores';
 import { isRunning } from '@/lib/schedule/status';
 import type { FarmStore } from '@/lib/store/farm-store';
 import { aFarm, anEntry } from '@/test/support/farm-builder';
-import { asked, fixture, formatFor, storeHolding, unwatched } from '@/test/support/importing';
+import { formatFor } from '@/test/support/format';
+import { asked, fixture, storeHolding, unwatched } from '@/test/support/importing';
 
 import { MOST_HATCHES, openHatchesFile } from './hatches-importer';
 import { hatchesTemplate } from './template';

@@ -7,11 +7,10 @@ import { logLines } from '@/lib/readings/log-lines';
 import { readingForm, readingValues } from '@/lib/readings/reading-form';
 import { targetHints } from '@/lib/readings/targets';
 import { dayNumbers, planOf } from '@/lib/schedule/plan';
-import { createFormat } from '@/lib/units/format';
 import { aBatch, anIncubator, aReading, placedIn, preset } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const formatIn = (unit: 'C' | 'F') =>
-  createFormat({ locale: 'en-GB', decimalMark: '.', currency: 'GBP', unit });
+const formatIn = (unit: 'C' | 'F') => formatFor({ unit });
 const plan = planOf(aBatch());
 const minutesIn = (minutes: number) => momentOf(minutesOf('2027-03-01T00:00') + minutes);
 

@@ -8,11 +8,11 @@ import { reportOn } from '@/lib/report/batch-report';
 import type { BatchLogs } from '@/lib/report/evidence';
 import { reportDocument } from '@/lib/report/report-document';
 import { dateOfDay, dayNumbers } from '@/lib/schedule/plan';
-import { createFormat } from '@/lib/units/format';
 import { sumOf } from '@/lib/units/rounding';
 import { aBatch, aFarm, anOutcome, aReading, preset } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
-const format = createFormat({ locale: 'en-GB', decimalMark: '.', currency: 'GBP', unit: 'C' });
+const format = formatFor();
 const on = (day: number, hour = 9) =>
   `${dateOfDay('2027-03-01', day)}T${String(hour).padStart(2, '0')}:00`;
 
@@ -28,7 +28,7 @@ function report(eggsSet: number, { earlyDead = 0, ...counts }: Counts, records: 
     batch,
     farm,
     { readings: [], intervals: [], weighings: [], ...logs },
-    createFormat({ ...format, unit }),
+    formatFor({ ...format, unit }),
   );
 }
 

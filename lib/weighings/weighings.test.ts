@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { shiftDate } from '@/lib/dates/calendar';
 import { type Weighing, weighingSchema } from '@/lib/records/weighing';
-import { createFormat } from '@/lib/units/format';
 import { sumOf } from '@/lib/units/rounding';
 import { adviceWords } from '@/lib/weighings/advice-words';
 import { adviceFor, weightOutlook } from '@/lib/weighings/outlook';
 import { weighingForm, weighingValues } from '@/lib/weighings/weighing-form';
 import { aBatch } from '@/test/support/farm-builder';
+import { formatFor } from '@/test/support/format';
 
 const batch = aBatch();
 const on = (daysIn: number) => ({
@@ -121,7 +121,7 @@ describe('weight loss', () => {
 });
 
 describe('the weighing form', () => {
-  const format = createFormat({ locale: 'de-DE', decimalMark: ',', unit: 'C', currency: 'EUR' });
+  const format = formatFor({ locale: 'de-DE', decimalMark: ',', currency: 'EUR' });
   const setting = {
     format,
     batch,

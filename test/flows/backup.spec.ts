@@ -3,7 +3,7 @@ import { startGoogleStandIn } from '@/dev/drive/google-stand-in';
 import { expectAccessible } from '../support/axe';
 import { chooseBackup, openBackup, saveBackup } from '../support/backup-screen';
 import { archiveOf } from '../support/backups';
-import { button, figure, openBatch, openTab, submit } from '../support/batch-screen';
+import { button, figure, goBack, openBatch, openTab, submit } from '../support/batch-screen';
 import { aBatch, aFarm, anEntry, aReading } from '../support/farm-builder';
 import { expect, test as flow } from '../support/flow';
 import { seedFarm, storedFarm } from '../support/seed-farm';
@@ -30,7 +30,6 @@ const zipFile = (bytes) => ({
   mimeType: 'application/zip',
   buffer: Buffer.from(bytes),
 });
-const goBack = (page) => button(page, /^Back$/).click();
 
 async function deleteBatches(page, batches = farm.batches) {
   await page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name: 'Batches' }).click();

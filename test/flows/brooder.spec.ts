@@ -1,4 +1,4 @@
-import { button, figure, fill, openBatch, openTab, submit } from '../support/batch-screen';
+import { button, figure, fill, goBack, openBatch, openTab, submit } from '../support/batch-screen';
 import { aBatch, aFarm, anOutcome, preset } from '../support/farm-builder';
 import { expect, test } from '../support/flow';
 import { seedFarm } from '../support/seed-farm';
@@ -34,7 +34,7 @@ test('bought chicks are brooded without a batch, from the first check to the end
   await button(page, 'End brooding').click();
   await submit(page, 'End brooding');
   await expect.poll(() => app.pendingNotices()).toEqual([]);
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await openTab(page, 'Finished');
   await button(page, /Garage.*Ended 9 Mar/).click();
   await button(page, 'Delete brooder').click();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { shiftDate } from '@/lib/dates/calendar';
 
 import { expectAccessible } from '../support/axe';
-import { button, figure, openTab } from '../support/batch-screen';
+import { button, figure, goBack, openTab } from '../support/batch-screen';
 import {
   aBatch,
   aFarm,
@@ -62,9 +62,9 @@ test('Dashboard', async ({ app, page }) => {
   await button(page, 'Move to brooder').click();
   await button(page, 'Start brooding').click();
   await expect(button(page, 'End brooding')).toBeVisible();
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await expect(button(page, 'Open brooder')).toBeVisible();
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await expect(button(page, 'Best so far')).toContainText('+£40');
   await expect(button(page, 'Worst batch')).toBeHidden();
   await expect(figure(page, 'Lifetime profit')).toContainText('+£35');

@@ -4,6 +4,7 @@ import {
   field,
   figure,
   fill,
+  goBack,
   openBatch,
   openTab,
   submit,
@@ -99,7 +100,7 @@ test('an early hatch moves to the brooder by way of its outcome, which can be ta
   await expect(field(page, 'Chicks')).toHaveValue('20');
   await submit(page, 'Start brooding');
   await expect(page.getByRole('heading', { name: 'Brooder', exact: true })).toBeVisible();
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await expect(figure(page, 'Batch summary')).toContainText(/20 hatched.*Brooding/);
   await expect(button(page, 'Open brooder')).toBeVisible();
 

@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { button, field, figure, fill, openBatch, openTab, submit } from '../support/batch-screen';
+import {
+  button,
+  field,
+  figure,
+  fill,
+  goBack,
+  openBatch,
+  openTab,
+  submit,
+} from '../support/batch-screen';
 import { aBatch, aFarm, anEntry, anIncubator, anOutcome } from '../support/farm-builder';
 import { expect, test } from '../support/flow';
 import { seedFarm } from '../support/seed-farm';
@@ -33,7 +42,7 @@ test('Finances', async ({ app, page }) => {
   await submit(page, 'Save outcome');
   await expect(figure(page, 'How it adds up')).toContainText(/£2\.50.*80\.0\s%.*\+£40/);
 
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await openTab(page, 'Money');
   await expect(figure(page, 'Cost per chick')).toContainText('£2.50');
   await expect(figure(page, 'Profit')).toContainText('+£40');

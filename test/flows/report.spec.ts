@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { dateOfDay, dayNumbers } from '@/lib/schedule/plan';
 
 import { expectAccessible } from '../support/axe';
-import { button, figure, openTab } from '../support/batch-screen';
+import { button, figure, goBack, openTab } from '../support/batch-screen';
 import { aBatch, aFarm, anEntry, anOutcome, aReading } from '../support/farm-builder';
 import { expect, test } from '../support/flow';
 import { seedFarm } from '../support/seed-farm';
@@ -71,7 +71,7 @@ test('A good hatch is told so, and a poor one is shown its evidence', async ({ p
   await openReport(page, '21 of 24');
   await expect(figure(page, 'How it went')).toContainText('A good hatch');
   await expect(page.getByRole('heading', { name: 'Next time' })).toBeHidden();
-  await button(page, /^Back$/).click();
+  await goBack(page);
 
   await openReport(page, '10 of 24');
   await expect(figure(page, 'What went wrong')).toContainText('rules of thumb');

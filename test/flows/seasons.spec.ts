@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { button, dayRow, figure, fill, openBatch, openTab, submit } from '../support/batch-screen';
+import {
+  button,
+  dayRow,
+  figure,
+  fill,
+  goBack,
+  openBatch,
+  openTab,
+  submit,
+} from '../support/batch-screen';
 import { aFarm, anIncubator } from '../support/farm-builder';
 import { expect, test } from '../support/flow';
 import { seedFarm } from '../support/seed-farm';
@@ -8,7 +17,6 @@ import { saveReviewedBatch, startBatch } from '../support/start-batch';
 
 test.describe.configure({ timeout: 240_000 });
 
-const back = (page: Page) => button(page, /^Back$/).click();
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();
 
 /** Opens a sheet, fills it in and saves it. */
@@ -46,7 +54,7 @@ test.describe('a first-timer in the United States', () => {
     await openTab(page, 'Table');
     await enter(page, 'Log reading', { Temperature: '99.5', Humidity: '48' }, 'Save reading');
     await expect(dayRow(page, 1)).toContainText(/99\.5\s°F.*low/);
-    await back(page);
+    await goBack(page);
     await button(page, 'Turn Chicken').click();
     await expect(figure(page, 'Foam box')).toContainText('1 of 3 turns');
 
@@ -154,13 +162,13 @@ test('an emu breeder weighs each egg, corrects the humidity and waits out a late
     await openBatch(page, 'of 52', 'Log');
     await page.getByRole('radio', { name: 'Egg weights' }).click();
     await expect(page.getByText(advice)).toBeVisible();
-    await back(page);
+    await goBack(page);
   }
 
   await app.open({ at: '2027-01-04T09:00:00Z' });
   await startBatch(page, { bird: 'Emu', incubator: { type: 'Automatic', capacity: 8 }, eggs: 3 });
   await expect(dayRow(page, 1)).toContainText('36.2 °C');
-  await back(page);
+  await goBack(page);
   await weigh(600, 640, 560);
   await on('01-11');
   await weigh(593, 633, 554);

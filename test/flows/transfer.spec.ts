@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/axe';
-import { button, figure, openBatch, openTab } from '../support/batch-screen';
+import { button, figure, goBack, openBatch, openTab } from '../support/batch-screen';
 import { chooseFile } from '../support/choose-file';
 import { aBatch, aFarm, anEntry, anOutcome, aReading } from '../support/farm-builder';
 import { expect, test } from '../support/flow';
@@ -125,7 +125,7 @@ test('records go out as files, and exported batches are known when they come bac
   expect(batches.name).toBe('pipday-batches-2027-03-01.csv');
   expect(String((await saved(page, 'Readings as CSV')).buffer)).toContain('By hand,37.6,48');
   expect(String((await saved(page, 'Money as CSV')).buffer)).toContain(",'=1+1");
-  await button(page, /^Back$/).click();
+  await goBack(page);
   await button(page, 'Import past hatches').click();
   await chooseFile(page, batches);
   await expect(figure(page, 'Skipped')).toContainText('2');

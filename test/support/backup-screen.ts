@@ -1,6 +1,7 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { button, openTab } from './batch-screen';
+import { chooseFile, type ChosenFile } from './choose-file';
 
 export async function openBackup(page: Page) {
   await openTab(page, 'Settings');
@@ -15,8 +16,5 @@ export async function saveBackup(page: Page) {
   return download;
 }
 
-export async function chooseBackup(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Restore from a file').click();
-  await (await chooser).setFiles(file);
-}
+export const chooseBackup = (page: Page, file: ChosenFile) =>
+  chooseFile(page, file, 'Restore from a file');

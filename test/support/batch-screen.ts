@@ -5,6 +5,7 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const dayRow = (page: Page, day: number) =>
   page.getByRole('listitem', { name: `Day ${day}`, exact: true });
+export const goBack = (page: Page) => button(page, /^Back$/).click();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export async function fill(page: Page, values: Record<string, string>) {

@@ -3,17 +3,12 @@ import path from 'node:path';
 
 import type { Answers, Importer } from '@/lib/import/importer';
 import type { FarmData } from '@/lib/records/farm';
-import type { Region } from '@/lib/services/region';
-import { createFormat } from '@/lib/units/format';
 
 import { openStore } from './farm-builder';
 import { MemoryStorage } from './memory-storage';
 
 export const fixturePath = (name: string) => path.join(__dirname, '../fixtures', name);
 export const fixture = (name: string) => readFileSync(fixturePath(name), 'utf8');
-
-export const formatFor = (region: Partial<Region> = {}) =>
-  createFormat({ locale: 'en-GB', decimalMark: '.', currency: 'GBP', unit: 'C', ...region });
 
 export async function storeHolding(farm: FarmData) {
   const store = await openStore(new MemoryStorage());
