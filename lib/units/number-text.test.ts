@@ -17,6 +17,11 @@ test.each([
   ['1250,125', 1250.125],
   ['−5', -5],
   ['-0', 0],
+  ['٣٧٫٥', 37.5],
+  ['۹۰٫۵', 90.5],
+  ['३७.५', 37.5],
+  ['৩৭.৫', 37.5],
+  ['၃၇.၅', 37.5],
 ])('%j is %d in every region', (text, value) => {
   expect([parseNumber(text, '.'), parseNumber(text, ',')]).toEqual([value, value]);
 });

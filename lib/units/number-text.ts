@@ -14,7 +14,20 @@ export function parseWithMark(text: string, mark: DecimalMark): number | null {
   return size !== 0 && (sign === '-' || sign === '−') ? -size : size;
 }
 
+// Arabic, Persian and Urdu, Devanagari, Bengali and Burmese.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+const ARABIC_DECIMAL_MARK = '\u066b';
+
+/** An iPhone's number pad can offer only its region's own digits and decimal mark. */
+function inLatinDigits(text: string): string {
+  return text.replace(ARABIC_DECIMAL_MARK, '.').replace(/[^ -~]/g, (sign) => {
+    const digits = ZEROS.map((zero) => sign.charCodeAt(0) - zero);
+    return String(digits.find((digit) => digit >= 0 && digit <= 9) ?? sign);
+  });
+}
+
 /** Reads a typed number with either decimal mark. The region settles "1,250" and "1.250". */
-export function parseNumber(text: string, regionMark: DecimalMark): number | null {
+export function parseNumber(typed: string, regionMark: DecimalMark): number | null {
+  const text = inLatinDigits(typed);
   return parseWithMark(text, regionMark) ?? parseWithMark(text, regionMark === '.' ? ',' : '.');
 }
