@@ -19,7 +19,7 @@ test.each([
 ])('prints on the paper of %s', async (locale, height) => {
   await createPrinter(locale).print(report);
   expect(printAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ html: report.html, height }),
+    expect.objectContaining({ html: report.html, height, textZoom: 100 }),
   );
 });
 

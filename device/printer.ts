@@ -7,7 +7,9 @@ const LETTER = { width: 612, height: 792 };
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 export function createPrinter(locale: string): Printer {
-  const page = { ...(/-(US|CA|MX|PH)\b/.test(locale) ? LETTER : A4), margins: MARGINS };
+  const paper = /-(US|CA|MX|PH)\b/.test(locale) ? LETTER : A4;
+  // Unless given a zoom, Android enlarges the page's text with the phone's text size.
+  const page = { ...paper, margins: MARGINS, textZoom: 100 };
   return {
     async print({ html }) {
       const { printAsync } = await import('expo-print');
