@@ -7,30 +7,24 @@ import { rowLook, TitleRow, type TitleRowProps } from '@/components/ui/title-row
 import { cn } from '@/lib/class-names';
 
 interface AccordionProps extends TitleRowProps {
-  /** Give `open` and `onToggle` to keep one of several open; otherwise it minds itself. */
-  open?: boolean;
-  onToggle?: (open: boolean) => void;
   className?: string;
   bodyClassName?: string;
   children: ReactNode;
 }
 
 export function Accordion({
-  open,
-  onToggle,
   className,
   bodyClassName,
   children,
   ...words
 }: AccordionProps): ReactElement {
-  const [ownOpen, setOwnOpen] = useState(false);
-  const expanded = open ?? ownOpen;
+  const [expanded, setExpanded] = useState(false);
   return (
     <Card className={cn('gap-0 overflow-hidden p-0', className)}>
       <Pressable
         role="button"
         aria-expanded={expanded}
-        onPress={() => (onToggle ?? setOwnOpen)(!expanded)}
+        onPress={() => setExpanded(!expanded)}
         className={cn(rowLook, 'active:bg-muted')}
       >
         <TitleRow {...words} />

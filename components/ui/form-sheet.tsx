@@ -14,7 +14,6 @@ import { useTask } from '@/hooks/use-task';
 interface FormSheetProps<Values extends FieldValues, Output> extends SheetHeading {
   form: SchemaForm<Values, Output>;
   submitLabel: string;
-  busyLabel?: string;
   /** The sheet closes once this resolves, unless to `false` (as after `form.setError`). */
   onSubmit: (values: Output) => unknown;
   onClose: () => void;
@@ -30,7 +29,6 @@ interface FormSheetProps<Values extends FieldValues, Output> extends SheetHeadin
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
-  busyLabel = 'Saving…',
   onSubmit,
   onClose,
   onDelete,
@@ -80,7 +78,7 @@ export function FormSheet<Values extends FieldValues, Output>({
               label={submitLabel}
               size="lg"
               busy={busy}
-              busyLabel={busyLabel}
+              busyLabel="Saving…"
               onPress={() => void run(form.handleSubmit(save))}
               className="flex-1"
             />

@@ -4,7 +4,6 @@ import { Animated, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useMotion } from '@/hooks/use-motion';
-import { cn } from '@/lib/class-names';
 
 // Most loads end sooner than this, and a loader that only flashes makes them feel slower.
 const DELAY_MS = 250;
@@ -26,10 +25,9 @@ function RockingEgg(): ReactElement {
 
 interface LoaderProps {
   label?: string;
-  className?: string;
 }
 
-export function Loader({ label = 'Loading', className }: LoaderProps): ReactElement {
+export function Loader({ label = 'Loading' }: LoaderProps): ReactElement {
   const [shown, setShown] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setShown(true), DELAY_MS);
@@ -41,7 +39,7 @@ export function Loader({ label = 'Loading', className }: LoaderProps): ReactElem
       accessible
       role="progressbar"
       aria-label={label}
-      className={cn('min-h-32 grow items-center justify-center gap-3 p-4', className)}
+      className="min-h-32 grow items-center justify-center gap-3 p-4"
     >
       {shown && <RockingEgg />}
       {shown && (

@@ -7,7 +7,6 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/context/theme-context';
-import { cn } from '@/lib/class-names';
 
 const DIGIT_WIDTH = 11;
 const SIDE_PADDING = 30;
@@ -15,20 +14,16 @@ const SIDE_PADDING = 30;
 interface MetricTileProps {
   label: string;
   value: string;
-  caption?: string;
   icon: IconName;
   tone?: Tone;
-  className?: string;
 }
 
 /** Two to a line in a TileGrid. A figure too long for half the line takes a whole one. */
 export function MetricTile({
   label,
   value,
-  caption,
   icon,
   tone = 'primary',
-  className,
 }: MetricTileProps): ReactElement {
   const stripe = usePalette()[`${tone}-tint`];
   const { fontScale } = useWindowDimensions();
@@ -36,7 +31,7 @@ export function MetricTile({
     <Card
       role="group"
       aria-label={label}
-      className={cn('grow basis-2/5 gap-1 overflow-hidden p-3 pl-4', className)}
+      className="grow basis-2/5 gap-1 overflow-hidden p-3 pl-4"
       style={{ minWidth: value.length * DIGIT_WIDTH * fontScale + SIDE_PADDING }}
     >
       <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
@@ -49,7 +44,6 @@ export function MetricTile({
       <Text variant="figure" className="text-xl">
         {value}
       </Text>
-      {caption ? <Text variant="caption">{caption}</Text> : null}
     </Card>
   );
 }

@@ -14,19 +14,12 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   value: number;
-  tone?: Tone;
   /** Milestones along the bar, each at a share from 0 to 1. They fill in once passed. */
   marks?: readonly { at: number; tone: Tone }[];
   className?: string;
 }
 
-export function ProgressBar({
-  label,
-  value,
-  tone = 'primary',
-  marks,
-  className,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, value, marks, className }: ProgressBarProps): ReactElement {
   const percent = percentOf(value);
   return (
     <View
@@ -39,7 +32,7 @@ export function ProgressBar({
       className={cn('h-2 justify-center rounded-full bg-border', className)}
     >
       <View
-        className={cn('h-full rounded-full', toneFill[tone])}
+        className={cn('h-full rounded-full', toneFill.primary)}
         style={{ width: `${percent}%` }}
       />
       {marks?.map((mark, index) => (

@@ -6,21 +6,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { cn } from '@/lib/class-names';
 
 interface SearchBoxProps {
-  /** Such as "Search batches". Also the placeholder, unless one is given. */
+  /** Such as "Search batches". Also the placeholder. */
   label: string;
-  placeholder?: string;
   value: string;
   onChange: (text: string) => void;
   className?: string;
 }
 
-export function SearchBox({
-  label,
-  placeholder,
-  value,
-  onChange,
-  className,
-}: SearchBoxProps): ReactElement {
+export function SearchBox({ label, value, onChange, className }: SearchBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -34,7 +27,7 @@ export function SearchBox({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder ?? label}
+        placeholder={label}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

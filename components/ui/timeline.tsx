@@ -18,24 +18,18 @@ export interface Period {
   hint?: string;
   value?: string;
   state: keyof typeof dots;
-  onPress?: () => void;
 }
 
 interface TimelineProps {
   periods: readonly Period[];
   /** The badge on the current period. */
-  currentLabel?: string;
-  className?: string;
+  currentLabel: string;
 }
 
-export function Timeline({
-  periods,
-  currentLabel = 'Now',
-  className,
-}: TimelineProps): ReactElement {
+export function Timeline({ periods, currentLabel }: TimelineProps): ReactElement {
   return (
-    <View role="list" className={className}>
-      {periods.map(({ key, title, hint, value, state, onPress }, index) => {
+    <View role="list">
+      {periods.map(({ key, title, hint, value, state }, index) => {
         const tone = state === 'current' ? 'primary' : undefined;
         return (
           <View key={key} role="listitem" className="flex-row gap-3">
@@ -49,7 +43,7 @@ export function Timeline({
                 )}
               />
             </View>
-            <Card tone={tone} onPress={onPress} className="my-1 flex-1 flex-row items-center p-3">
+            <Card tone={tone} className="my-1 flex-1 flex-row items-center p-3">
               <View className="flex-1 gap-0.5">
                 <View className="flex-row flex-wrap items-center gap-x-2">
                   <Text
