@@ -18,12 +18,19 @@ jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   CryptoEncoding: { BASE64: 'base64' },
   getRandomValues: require('node:crypto').randomFillSync,
-  digestStringAsync: async (algorithm, text, { encoding }) => require('node:crypto').createHash(algorithm).update(text).digest(encoding),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 const services = createStoriesServices('https://stories.invalid/', photoShelf);
 
@@ -32,7 +39,10 @@ function answerWith(body: object) {
 }
 
 test('a build with no address has no Stories', () => {
-  expect([undefined, ' '].map((address) => createStoriesServices(address, photoShelf))).toEqual([null, null]);
+  expect([undefined, ' '].map((address) => createStoriesServices(address, photoShelf))).toEqual([
+    null,
+    null,
+  ]);
 });
 
 describe('signing in', () => {
@@ -50,7 +60,9 @@ describe('signing in', () => {
     const [address, { body }] = fetch.mock.lastCall;
     const form = new URLSearchParams(body);
     expect([address, form.get('code')]).toEqual(['https://stories.invalid/auth/token', 'granted']);
-    expect(new URL(page).searchParams.get('code_challenge')).toBe(createHash('sha256').update(form.get('code_verifier')).digest('base64url'));
+    expect(new URL(page).searchParams.get('code_challenge')).toBe(
+      createHash('sha256').update(form.get('code_verifier')).digest('base64url'),
+    );
   });
 
   test.each(['cancel', 'dismiss'])('takes %s for a change of mind', async (type) => {
@@ -59,7 +71,10 @@ describe('signing in', () => {
   });
 
   test('refuses an answer to another attempt', async () => {
-    openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'pipday://sign-in?code=planted&state=other' });
+    openAuthSessionAsync.mockResolvedValue({
+      type: 'success',
+      url: 'pipday://sign-in?code=planted&state=other',
+    });
     await expect(services.signIn()).rejects.toThrow('did not finish');
     expect(fetch).not.toHaveBeenCalled();
   });
@@ -93,9 +108,20 @@ describe('photos', () => {
   );
 
   test('become JPEG, shrunk by their longer side, and no more than were asked for', async () => {
-    const sizes = [[4032, 3024], [3024, 4032], [800, 600], [800, 600]];
-    launchImageLibraryAsync.mockResolvedValue({ assets: sizes.map(([width, height], n) => ({ uri: `${n}.heic`, width, height })) });
-    expect(await services.pickPhotos(3)).toEqual(['0.heic-width1600.jpeg', '1.heic-height1600.jpeg', '2.heic-whole.jpeg']);
+    const sizes = [
+      [4032, 3024],
+      [3024, 4032],
+      [800, 600],
+      [800, 600],
+    ];
+    launchImageLibraryAsync.mockResolvedValue({
+      assets: sizes.map(([width, height], n) => ({ uri: `${n}.heic`, width, height })),
+    });
+    expect(await services.pickPhotos(3)).toEqual([
+      '0.heic-width1600.jpeg',
+      '1.heic-height1600.jpeg',
+      '2.heic-whole.jpeg',
+    ]);
   });
 
   test('are none when the picker is closed', async () => {
