@@ -12,12 +12,12 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Segments } from '@/components/ui/segments';
 import { useFarm } from '@/context/farm-context';
+import { useFormat } from '@/context/format-context';
 import { useToday } from '@/context/today-context';
 import { useBatch, useBatchStatus } from '@/hooks/use-batch';
 import { batchTitle, birdAndBreed, machineNameOn } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import type { BatchTab, RouteProps } from '@/lib/routes';
-import { counted } from '@/lib/text';
 
 const ActionsTab = lazy(() => import('@/components/batch/actions-tab'));
 const LogTab = lazy(() => import('@/components/readings/log-tab'));
@@ -51,9 +51,10 @@ function TabBody({ batch, tab }: BatchViewProps): ReactElement {
 function BatchView({ batch, tab }: BatchViewProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const format = useFormat();
   const machine = useFarm(({ incubators }) => machineNameOn(incubators, batch, today));
   const steps = stepsAtHand(tab, useBatchStatus(batch));
-  const facts = [batch.name && birdAndBreed(batch), counted(batch.eggsSet, 'egg'), machine];
+  const facts = [batch.name && birdAndBreed(batch), format.counted(batch.eggsSet, 'egg'), machine];
   return (
     <Screen
       title={batchTitle(batch)}

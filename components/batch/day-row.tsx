@@ -13,7 +13,13 @@ import { type DayMarker, notableReadings, type TableDay } from '@/lib/readings/d
 
 const MOST_READINGS = 3;
 
-const COLUMNS = { Day: 'w-[26%]', Target: 'w-[23%]', Turn: 'w-[16%]', Readings: 'flex-1' };
+// Least widths: enlarged text pushes the readings onto a line of their own.
+const COLUMNS = {
+  Day: 'min-w-[26%] pr-2',
+  Target: 'min-w-[23%] pr-2',
+  Turn: 'min-w-[16%]',
+  Readings: 'min-w-[30%] flex-1',
+};
 
 const TURNING = { hand: 'On', auto: 'Auto', off: 'Off' };
 
@@ -34,7 +40,7 @@ export function DayHeadings(): ReactElement {
           key={name}
           variant="overline"
           numberOfLines={1}
-          className={cn(width, name === 'Readings' && 'text-right')}
+          className={cn(width, 'tracking-normal', name === 'Readings' && 'text-right')}
         >
           {name}
         </Text>
@@ -59,7 +65,7 @@ export function DayRow({ row, isToday, onLayout, children }: DayRowProps): React
       className={cn('gap-1.5 border-b border-border px-4 py-2', isToday && 'bg-primary-tint/5')}
     >
       {isToday && <View className="absolute inset-y-0 left-0 w-1 bg-primary" />}
-      <View className="flex-row">
+      <View className="flex-row flex-wrap">
         <View className={COLUMNS.Day}>
           <Text variant="label" tone={isToday ? 'primary' : undefined}>
             Day {day}

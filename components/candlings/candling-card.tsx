@@ -9,7 +9,6 @@ import { eggsBefore } from '@/lib/candlings/candling-days';
 import { weekdayDate } from '@/lib/dates/format';
 import type { Batch, Candling } from '@/lib/records/batch';
 import { dateOfDay } from '@/lib/schedule/plan';
-import { counted } from '@/lib/text';
 
 interface CandlingCardProps {
   batch: Batch;
@@ -18,7 +17,7 @@ interface CandlingCardProps {
 }
 
 export function CandlingCard({ batch, candling, onEdit }: CandlingCardProps): ReactElement {
-  const { count } = useFormat();
+  const format = useFormat();
   const { day, fertile, clear, earlyDead } = candling;
   const left = eggsBefore(batch, candling) - clear - earlyDead;
   return (
@@ -26,7 +25,7 @@ export function CandlingCard({ batch, candling, onEdit }: CandlingCardProps): Re
       icon="sun"
       tone="info"
       title={`Day ${day} candling`}
-      subtitle={`${weekdayDate(dateOfDay(batch.setDate, day))} · ${counted(left, 'egg')} left`}
+      subtitle={`${weekdayDate(dateOfDay(batch.setDate, day))} · ${format.counted(left, 'egg')} left`}
       trailing={
         <IconButton
           icon="edit-2"
@@ -37,12 +36,12 @@ export function CandlingCard({ batch, candling, onEdit }: CandlingCardProps): Re
       }
     >
       <TileGrid>
-        <FigureBox label="Fertile" tone="primary" value={count(fertile)} />
-        <FigureBox label="Clear" value={count(clear)} />
+        <FigureBox label="Fertile" tone="primary" value={format.count(fertile)} />
+        <FigureBox label="Clear" value={format.count(clear)} />
         <FigureBox
           label="Early dead"
           tone={earlyDead > 0 ? 'danger' : 'neutral'}
-          value={count(earlyDead)}
+          value={format.count(earlyDead)}
         />
       </TileGrid>
     </SectionCard>

@@ -33,14 +33,17 @@ export function BatchResultRow({ batch, overline, className }: BatchResultRowPro
     >
       <View className="flex-1">
         {overline ? <Text variant="overline">{overline}</Text> : null}
-        <Text variant="label" numberOfLines={2}>
-          {batchTitle(batch)}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" numberOfLines={2} className="min-w-[50%] flex-1">
+            {batchTitle(batch)}
+          </Text>
+          <Badge label={format.signedMoney(profit)} tone={profit < 0 ? 'danger' : 'primary'} />
+        </View>
         <Text variant="caption">
           {longDate(batch.setDate)} · {result}
         </Text>
       </View>
-      <Badge label={format.signedMoney(profit)} tone={profit < 0 ? 'danger' : 'primary'} />
+
       <Icon name="chevron-right" size={18} tone="muted-foreground" className="-mx-1" />
     </Pressable>
   );

@@ -34,6 +34,8 @@ export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactE
           value={format.money(revenue)}
         />
         <MetricTile label="Cost" icon="arrow-up-right" tone="warning" value={format.money(cost)} />
+      </TileGrid>
+      <TileGrid className="gap-3">
         <MetricTile label="Eggs set" icon="egg" value={format.count(eggsSet)} />
         <MetricTile label="ROI" icon="percent" tone="accent" value={format.percent(roiPercent)} />
       </TileGrid>

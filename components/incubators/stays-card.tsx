@@ -5,12 +5,12 @@ import { Pressable, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
+import { useFormat } from '@/context/format-context';
 import { useToday } from '@/context/today-context';
 import { daysBetween } from '@/lib/dates/calendar';
 import { shortDate } from '@/lib/dates/format';
 import { batchTitle } from '@/lib/farm/names';
 import { daysAhead, sharedDays, type Span, spanText, type Stay } from '@/lib/incubators/occupancy';
-import { counted } from '@/lib/text';
 
 function placeWithin(axis: Span, { from, to }: Span): ViewStyle {
   const perDay = 100 / (daysBetween(axis.from, axis.to) + 1);
@@ -26,6 +26,7 @@ interface StayRowProps {
 }
 
 function StayRow({ stay, axis }: StayRowProps): ReactElement {
+  const format = useFormat();
   const navigation = useNavigation();
   const { batch, plan, eggs } = stay;
   const shown = sharedDays(stay, axis) ?? stay;
@@ -40,7 +41,7 @@ function StayRow({ stay, axis }: StayRowProps): ReactElement {
         <Text variant="label" numberOfLines={1} className="flex-1">
           {batchTitle(batch)}
         </Text>
-        <Text variant="muted">{counted(eggs, 'egg')}</Text>
+        <Text variant="muted">{format.counted(eggs, 'egg')}</Text>
       </View>
       <View className="h-5 rounded-md bg-muted">
         <View

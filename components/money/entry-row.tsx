@@ -29,12 +29,8 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       tone={sale ? 'info' : 'warning'}
       title={MONEY_KIND_NAMES[kind]}
       hint={details.filter(Boolean).join(' · ')}
-      trailing={
-        <Text
-          variant="strong"
-          tone={sale ? 'primary' : undefined}
-          className="max-w-[45%] text-right"
-        >
+      figure={
+        <Text variant="label" tone={sale ? 'primary' : undefined}>
           {format.signedMoney(sale ? amount : -amount)}
         </Text>
       }

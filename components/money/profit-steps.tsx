@@ -21,6 +21,7 @@ export function ProfitSteps({ batch }: ProfitStepsProps): ReactElement {
     (kind) => `${MONEY_KIND_NAMES[kind]} ${money(totalOfKind(batch.money, kind))}`,
   );
   const sales = batch.money.filter(({ kind }) => kind === 'sale').length;
+  const noChicks = batch.abandonedOn ? 'None hatched' : 'Known once the hatch is recorded';
   const steps = [
     { label: 'What it cost', value: money(cost), hint: costs.join(' + ') || 'No costs yet' },
     {
@@ -31,9 +32,7 @@ export function ProfitSteps({ batch }: ProfitStepsProps): ReactElement {
     {
       label: 'Each chick cost',
       value: money(costPerChick),
-      hint: batch.outcome
-        ? `${money(cost)} ÷ ${batch.outcome.hatched} hatched`
-        : 'Known once the hatch is recorded',
+      hint: batch.outcome ? `${money(cost)} ÷ ${batch.outcome.hatched} hatched` : noChicks,
     },
     {
       label: 'Return on cost (ROI)',

@@ -20,7 +20,7 @@ export function DetailRow({ label, value, hint, tone, className }: DetailRowProp
         <Text variant="muted" className="max-w-full">
           {label}
         </Text>
-        <Text variant="strong" tone={tone} className="max-w-full">
+        <Text variant="strong" tone={tone} className="ml-auto max-w-full">
           {value}
         </Text>
       </View>

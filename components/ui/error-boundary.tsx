@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { ErrorState } from '@/components/ui/error-state';
+import { Screen } from '@/components/ui/screen';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -20,11 +21,13 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   render(): ReactNode {
     if (!this.state.failed) return this.props.children;
     return (
-      <ErrorState
-        title="This screen could not be shown"
-        body="Everything you have saved is safe. Try again, or close Pipday and open it again."
-        onRetry={() => this.setState({ failed: false })}
-      />
+      <Screen title="Pipday">
+        <ErrorState
+          title="This screen could not be shown"
+          body="Everything you have saved is safe. Try again, or close Pipday and open it again."
+          onRetry={() => this.setState({ failed: false })}
+        />
+      </Screen>
     );
   }
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MODEST_GROWTH, Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { cn } from '@/lib/class-names';
 
@@ -36,12 +36,12 @@ export function Field({
   return (
     <View ref={ref} collapsable={false} className={cn('gap-1.5', className)}>
       {label ? (
-        <View className="flex-row items-end justify-between gap-2">
+        <View className="flex-row flex-wrap items-end justify-between gap-x-2">
           <Text variant="label" className="shrink">
             {label}
           </Text>
           {aside ? (
-            <Text variant="caption" className="leading-5">
+            <Text variant="caption" maxFontSizeMultiplier={MODEST_GROWTH} className="leading-5">
               {aside}
             </Text>
           ) : null}

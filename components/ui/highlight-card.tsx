@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MODEST_GROWTH, Text } from '@/components/ui/text';
 import { cn } from '@/lib/class-names';
+
+/** A longer figure would break across lines on a small phone. */
+const LONG_FIGURE = 12;
 
 interface HighlightCardProps extends ViewProps {
   icon: IconName;
@@ -24,6 +27,7 @@ export function HighlightCard({
   children,
   ...rest
 }: HighlightCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role="group"
@@ -37,7 +41,11 @@ export function HighlightCard({
           {label}
         </Text>
       </View>
-      <Text variant="display" className="text-highlight-figure">
+      <Text
+        variant={value.length * fontScale > LONG_FIGURE ? 'figure' : 'display'}
+        maxFontSizeMultiplier={MODEST_GROWTH}
+        className="text-highlight-figure"
+      >
         {value}
         {unit ? (
           <Text className="font-medium tracking-normal text-highlight-foreground"> {unit}</Text>

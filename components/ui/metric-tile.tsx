@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
@@ -8,12 +8,10 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/context/theme-context';
 
-const DIGIT_WIDTH = 11;
-const SIDE_PADDING = 30;
-
 interface MetricTileProps {
   label: string;
   value: string;
+  caption?: string;
   icon: IconName;
   tone?: Tone;
 }
@@ -22,21 +20,20 @@ interface MetricTileProps {
 export function MetricTile({
   label,
   value,
+  caption,
   icon,
   tone = 'primary',
 }: MetricTileProps): ReactElement {
   const stripe = usePalette()[`${tone}-tint`];
-  const { fontScale } = useWindowDimensions();
   return (
     <Card
       role="group"
       aria-label={label}
-      className="grow basis-2/5 gap-1 overflow-hidden p-3 pl-4"
-      style={{ minWidth: value.length * DIGIT_WIDTH * fontScale + SIDE_PADDING }}
+      className="min-w-[47.5%] max-w-full grow gap-1 overflow-hidden p-3 pl-4"
     >
       <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
-      <View className="flex-row items-center gap-1">
-        <Text variant="overline" className="flex-1">
+      <View className="flex-row items-center justify-between gap-1">
+        <Text variant="overline" className="shrink">
           {label}
         </Text>
         <IconTile icon={icon} tone={tone} size="sm" />
@@ -44,6 +41,7 @@ export function MetricTile({
       <Text variant="figure" className="text-xl">
         {value}
       </Text>
+      {caption ? <Text variant="caption">{caption}</Text> : null}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Text } from '@/components/ui/text';
+import { MODEST_GROWTH, Text } from '@/components/ui/text';
 import { cn } from '@/lib/class-names';
 
 const column = 'w-full max-w-column self-center';
@@ -73,6 +73,7 @@ export function Screen({
               <Text
                 role="heading"
                 variant="title"
+                maxFontSizeMultiplier={MODEST_GROWTH}
                 tone="primary"
                 numberOfLines={2}
                 className="leading-6"
@@ -80,7 +81,7 @@ export function Screen({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="caption" numberOfLines={1}>
+                <Text variant="caption" maxFontSizeMultiplier={MODEST_GROWTH} numberOfLines={1}>
                   {subtitle}
                 </Text>
               ) : null}

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import type { PickerProps } from '@/components/ui/option';
-import { Text } from '@/components/ui/text';
+import { MODEST_GROWTH, Text } from '@/components/ui/text';
 import { cn } from '@/lib/class-names';
 
 interface SegmentsProps<Value extends string> extends PickerProps<Value> {
@@ -41,11 +41,21 @@ export function Segments<Value extends string>({
             )}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text variant="label" tone={selected ? undefined : tone} className="text-[13px]">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MODEST_GROWTH}
+              tone={selected ? undefined : tone}
+              className="text-[13px]"
+            >
               {option.label}
             </Text>
             {option.count !== undefined && (
-              <Text variant="caption" tone={tone} className="font-bold">
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={MODEST_GROWTH}
+                tone={tone}
+                className="font-bold"
+              >
                 {option.count}
               </Text>
             )}

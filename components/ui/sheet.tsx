@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Overlay } from '@/components/ui/overlay';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Text } from '@/components/ui/text';
+import { MODEST_GROWTH, Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
 import { useMotion } from '@/hooks/use-motion';
 import { cn } from '@/lib/class-names';
@@ -84,13 +84,14 @@ export function Sheet({
                   role="heading"
                   aria-level={2}
                   variant="title"
+                  maxFontSizeMultiplier={MODEST_GROWTH}
                   numberOfLines={3}
                   className="leading-6"
                 >
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="muted" numberOfLines={2}>
+                  <Text variant="muted" maxFontSizeMultiplier={MODEST_GROWTH} numberOfLines={2}>
                     {subtitle}
                   </Text>
                 ) : null}

@@ -6,6 +6,9 @@ import { toneText } from '@/components/ui/tones';
 import type { Tone } from '@/constants/palette';
 import { cn } from '@/lib/class-names';
 
+/** How far pinned or already huge words follow the phone's text size, to leave room for the rest. */
+export const MODEST_GROWTH = 1.3;
+
 const textLook = cva('text-foreground', {
   variants: {
     variant: {

@@ -11,6 +11,8 @@ export const rowLook = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 export interface TitleRowProps {
   title: string;
   hint?: string;
+  /** An amount at the end of the title's line, or under it when both do not fit. */
+  figure?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** A picture in place of the icon. */
@@ -23,6 +25,7 @@ export interface TitleRowProps {
 export function TitleRow({
   title,
   hint,
+  figure,
   icon,
   tone,
   leading,
@@ -33,9 +36,12 @@ export function TitleRow({
       {leading}
       {icon && <IconTile icon={icon} tone={danger ? 'danger' : tone} />}
       <View className="flex-1">
-        <Text tone={danger ? 'danger' : undefined} className="font-semibold">
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text tone={danger ? 'danger' : undefined} className="max-w-full font-semibold">
+            {title}
+          </Text>
+          {figure}
+        </View>
         {hint ? <Text variant="muted">{hint}</Text> : null}
       </View>
     </>

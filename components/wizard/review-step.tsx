@@ -13,19 +13,20 @@ import { TargetsCard } from '@/components/wizard/targets-card';
 import { TurningCard } from '@/components/wizard/turning-card';
 import type { DraftProps } from '@/components/wizard/use-batch-editor';
 import { type StepProps, WizardFrame } from '@/components/wizard/wizard-frame';
+import { useFormat } from '@/context/format-context';
 import { useTask } from '@/hooks/use-task';
 import { birdCautions, typeCaution } from '@/lib/birds/cautions';
 import { weekdayDate } from '@/lib/dates/format';
 import { batchTitle, incubatorName } from '@/lib/farm/names';
 import { sharingWarnings } from '@/lib/incubators/warnings';
 import { setupText } from '@/lib/incubators/wording';
-import { counted } from '@/lib/text';
 
 interface ReviewStepProps extends StepProps, DraftProps {
   onSaved: (batchId: string) => void;
 }
 
 export function ReviewStep({ editor, draft, onSaved, ...steps }: ReviewStepProps): ReactElement {
+  const format = useFormat();
   const { run, busy, error } = useTask();
   const { farm, today } = editor.context;
   const { bird, incubator, setDate } = draft;
@@ -61,7 +62,7 @@ export function ReviewStep({ editor, draft, onSaved, ...steps }: ReviewStepProps
         <ListRow
           leading={<BirdMark group={bird.group} size={40} />}
           title={batchTitle(draft)}
-          hint={`${counted(draft.eggsSet, 'egg')}, set ${setDate === today ? 'today' : weekdayDate(setDate)}`}
+          hint={`${format.counted(draft.eggsSet, 'egg')}, set ${setDate === today ? 'today' : weekdayDate(setDate)}`}
           onPress={() => steps.onStep('Eggs')}
         />
         <ListRow

@@ -6,6 +6,8 @@ import type { DateRequest } from '@/lib/services/date-picker';
 
 import { MonthGrid } from './month-grid';
 
+const APP_FONT = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 const BUTTON = 'h-12 flex-1 rounded-xl font-bold active:opacity-80';
 
 /** Stands in for the system's date and time dialogs. The browser checks the bounds. */
@@ -18,7 +20,8 @@ export default function DateDialog(request: DateRequest): ReactElement {
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <ThemeScope>
         <div
-          className="flex h-full overflow-auto bg-scrim/60 p-1 font-sans"
+          className="flex h-full overflow-auto bg-scrim/60"
+          style={{ fontFamily: APP_FONT }}
           onClick={(event) => {
             // React passes a click up through the modal to the field that opened it.
             event.stopPropagation();

@@ -43,7 +43,7 @@ export function MonthGrid({ value, min, max, onChange }: MonthGridProps): ReactE
           ›
         </button>
       </div>
-      <div className="grid grid-cols-7 grid-rows-[24px_repeat(6,44px)] text-center">
+      <div className="-mx-3 grid grid-cols-7 grid-rows-[24px_repeat(6,44px)] text-center">
         {WEEKDAYS.map((weekday) => (
           <span key={weekday} aria-hidden className="text-xs font-semibold text-muted-foreground">
             {weekday}
