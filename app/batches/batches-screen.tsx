@@ -91,7 +91,8 @@ export default function BatchesScreen(): ReactElement {
           scroll={false}
         >
           <ShelfList
-            key={shelf}
+            // A list that shrinks while its rows are being measured throws, so each search has its own.
+            key={`${shelf} ${query}`}
             items={inListOrder(shelves, shelf, today)}
             header={shelf === 'active' && !query ? notices : null}
             footer={shelf === 'brooding' && !query ? boughtChicks : null}
