@@ -6,7 +6,7 @@ import { RunningFigures } from '@/components/batches/running-figures';
 import { ShelfCard } from '@/components/batches/shelf-card';
 import { useFarm } from '@/context/farm-context';
 import { useToday } from '@/context/today-context';
-import { longDate, shortDate } from '@/lib/dates/format';
+import { longDate } from '@/lib/dates/format';
 import { batchTitle, birdAndBreed, machineNameOn } from '@/lib/farm/names';
 import type { Batch } from '@/lib/records/batch';
 import { planOf } from '@/lib/schedule/plan';
@@ -24,11 +24,7 @@ export function BatchCard({ batch }: BatchCardProps): ReactElement {
   const today = useToday();
   const incubators = useFarm((farm) => farm.incubators);
   const running = isRunning(batch);
-  const facts = [
-    batch.name && birdAndBreed(batch),
-    machineNameOn(incubators, batch, today),
-    running && `Set ${shortDate(batch.setDate)}`,
-  ];
+  const facts = [batch.name && birdAndBreed(batch), machineNameOn(incubators, batch, today)];
 
   return (
     <ShelfCard

@@ -10,6 +10,7 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import { useFormat } from '@/context/format-context';
 import { useToday } from '@/context/today-context';
 import { nextEvent } from '@/lib/batches/next-event';
+import { shortDate } from '@/lib/dates/format';
 import { eggsLeft } from '@/lib/hatch/counts';
 import type { Batch } from '@/lib/records/batch';
 import { planOf, targetsOn } from '@/lib/schedule/plan';
@@ -39,7 +40,9 @@ export function RunningFigures({ batch }: RunningFiguresProps): ReactElement {
               {next.text}
             </Text>
           </View>
-          <Text variant="caption">Due {hatchWindow(plan)}</Text>
+          <Text variant="caption">
+            Set {shortDate(batch.setDate)} · Due {hatchWindow(plan)}
+          </Text>
         </View>
       </View>
       <TileGrid>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HighlightCard } from '@/components/ui/highlight-card';
-import { MetricTile } from '@/components/ui/metric-tile';
-import { TileGrid } from '@/components/ui/tile-grid';
+import { MetricPair, MetricTile } from '@/components/ui/metric-tile';
 import { useFormat } from '@/context/format-context';
 import type { Totals } from '@/lib/dashboard/totals';
 
@@ -26,7 +25,7 @@ export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactE
         caption={`From ${format.counted(batches, 'batch', 'batches')}${unfinished}`}
         className="gap-1"
       />
-      <TileGrid className="gap-3">
+      <MetricPair>
         <MetricTile
           label="Revenue"
           icon="arrow-down-left"
@@ -34,11 +33,11 @@ export function LifetimeTotals({ totals, running }: LifetimeTotalsProps): ReactE
           value={format.money(revenue)}
         />
         <MetricTile label="Cost" icon="arrow-up-right" tone="warning" value={format.money(cost)} />
-      </TileGrid>
-      <TileGrid className="gap-3">
+      </MetricPair>
+      <MetricPair>
         <MetricTile label="Eggs set" icon="egg" value={format.count(eggsSet)} />
         <MetricTile label="ROI" icon="percent" tone="accent" value={format.percent(roiPercent)} />
-      </TileGrid>
+      </MetricPair>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -16,7 +16,12 @@ interface MetricTileProps {
   tone?: Tone;
 }
 
-/** Two to a line in a TileGrid. A figure too long for half the line takes a whole one. */
+/** Holds two tiles, which bring the gap between them so that their halves are exact. */
+export function MetricPair({ children }: { children: ReactNode }): ReactElement {
+  return <View className="-m-1.5 flex-row flex-wrap">{children}</View>;
+}
+
+/** A figure too long for half the line takes a whole one. */
 export function MetricTile({
   label,
   value,
@@ -26,22 +31,24 @@ export function MetricTile({
 }: MetricTileProps): ReactElement {
   const stripe = usePalette()[`${tone}-tint`];
   return (
-    <Card
-      role="group"
-      aria-label={label}
-      className="min-w-[47.5%] max-w-full grow gap-1 overflow-hidden p-3 pl-4"
-    >
-      <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
-      <View className="flex-row items-center justify-between gap-1">
-        <Text variant="overline" className="shrink">
-          {label}
+    <View className="min-w-[49.9%] max-w-full grow p-1.5">
+      <Card
+        role="group"
+        aria-label={label}
+        className="grow gap-1 overflow-hidden p-3 pl-4"
+      >
+        <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
+        <View className="flex-row items-center justify-between gap-1">
+          <Text variant="overline" className="shrink">
+            {label}
+          </Text>
+          <IconTile icon={icon} tone={tone} size="sm" />
+        </View>
+        <Text variant="figure" className="text-xl">
+          {value}
         </Text>
-        <IconTile icon={icon} tone={tone} size="sm" />
-      </View>
-      <Text variant="figure" className="text-xl">
-        {value}
-      </Text>
-      {caption ? <Text variant="caption">{caption}</Text> : null}
-    </Card>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </Card>
+    </View>
   );
 }
