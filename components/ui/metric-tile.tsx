@@ -11,7 +11,6 @@ import { usePalette } from '@/context/theme-context';
 interface MetricTileProps {
   label: string;
   value: string;
-  caption?: string;
   icon: IconName;
   tone?: Tone;
 }
@@ -25,18 +24,13 @@ export function MetricPair({ children }: { children: ReactNode }): ReactElement 
 export function MetricTile({
   label,
   value,
-  caption,
   icon,
   tone = 'primary',
 }: MetricTileProps): ReactElement {
   const stripe = usePalette()[`${tone}-tint`];
   return (
     <View className="min-w-[49.9%] max-w-full grow p-1.5">
-      <Card
-        role="group"
-        aria-label={label}
-        className="grow gap-1 overflow-hidden p-3 pl-4"
-      >
+      <Card role="group" aria-label={label} className="grow gap-1 overflow-hidden p-3 pl-4">
         <View className="absolute bottom-0 left-0 top-0 w-1" style={{ backgroundColor: stripe }} />
         <View className="flex-row items-center justify-between gap-1">
           <Text variant="overline" className="shrink">
@@ -47,7 +41,6 @@ export function MetricTile({
         <Text variant="figure" className="text-xl">
           {value}
         </Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Card>
     </View>
   );

@@ -11,7 +11,7 @@ test('bought chicks are brooded without a batch, from the first check to the end
   await button(page, /bought chicks/i).click();
   await fill(page, { 'Brooder name': 'Garage', Chicks: '12' });
   await button(page, 'Start brooding').click();
-  await expect(page.getByText('Choose a bird.')).toBeVisible();
+  await expect(page.getByText('Choose a bird.', { exact: true })).toBeVisible();
   await button(page, /^Bird/).click();
   await page.getByRole('radio', { name: 'Chicken' }).click();
   await submit(page, 'Start brooding');
