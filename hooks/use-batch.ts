@@ -5,7 +5,8 @@ import { type BatchStatus, broodingBatchIds, statusOf } from '@/lib/schedule/sta
 
 /** Undefined once the batch has been deleted. */
 export function useBatch(batchId: string | undefined): Batch | undefined {
-  return useFarm(({ batches }) => batches.find(({ id }) => id === batchId));
+  // The batches in daily use are the newest, which lie last.
+  return useFarm(({ batches }) => batches.findLast(({ id }) => id === batchId));
 }
 
 export function useBatchStatus(batch: Batch): BatchStatus {

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useFarmStore } from '@/context/farm-context';
 
-// A sweep lists every key in storage, so it keeps out of the way of the first screen.
-const AFTER_START_MS = 3000;
+// A sweep lists every key in storage, so it keeps out of the way of the first taps.
+const AFTER_START_MS = 30_000;
 
 export function useSweep(open: boolean): void {
   const store = useFarmStore();

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/dates/calendar';
+import { oncePer } from '@/lib/once-per';
 import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';
 import type { ReminderKind } from '@/lib/records/kinds';
@@ -24,7 +25,7 @@ function isDone(batch: Batch, { kind, day, date }: Omit<Chore, 'done'>): boolean
 }
 
 /** Every chore of a running batch, past ones too, in date order. */
-export function batchChores(batch: Batch): Chore[] {
+export const batchChores = oncePer((batch: Batch): Chore[] => {
   if (!isRunning(batch)) return [];
   const plan = planOf(batch);
   const daysByKind: [ChoreKind, number[]][] = [
@@ -40,15 +41,15 @@ export function batchChores(batch: Batch): Chore[] {
     )
     .map((chore) => ({ ...chore, done: isDone(batch, chore) }))
     .sort((a, b) => a.day - b.day);
-}
+});
 
-export function brooderChores(brooder: Brooder): Chore[] {
+export const brooderChores = oncePer((brooder: Brooder): Chore[] => {
   if (brooder.endedOn) return [];
   return dayNumbers(1, BROODING_WEEKS * 7).map((day) => {
     const date = dateOfDay(brooder.startDate, day);
     return { kind: 'brooderCheck', day, date, done: brooder.checkedOn.includes(date) };
   });
-}
+});
 
 /** The next milestone. The hatch stays next, however late, until its outcome is saved. */
 export function nextMilestone(batch: Batch, today: CalendarDate): Chore | undefined {
