@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { EndDateSheet } from '@/components/ui/end-date-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { notify } from '@/components/ui/toast';
-import { useFarmStore } from '@/context/farm-context';
-import { useToday } from '@/context/today-context';
+import { useFarm, useFarmStore } from '@/context/farm-context';
+import { useFormat } from '@/context/format-context';
 import { removeBatches } from '@/lib/farm/edits';
 import { batchTitle } from '@/lib/farm/names';
+import { catchUpNote } from '@/lib/incubators/wording';
 import { abandonBatch, resumeBatch } from '@/lib/outcomes/endings';
 import type { Batch } from '@/lib/records/batch';
 import { isRunning } from '@/lib/schedule/status';
@@ -19,14 +21,11 @@ interface EndingRowsProps {
 
 export function EndingRows({ batch }: EndingRowsProps): ReactElement {
   const store = useFarmStore();
-  const today = useToday();
+  const format = useFormat();
+  const incubators = useFarm((farm) => farm.incubators);
   const navigation = useNavigation();
-  const [question, setQuestion] = useState<'abandon' | 'delete' | null>(null);
+  const [question, setQuestion] = useState<'abandon' | 'resume' | 'delete' | null>(null);
   const asking = { subtitle: batchTitle(batch), onClose: () => setQuestion(null) };
-
-  function resume(): void {
-    store.change((farm) => resumeBatch(farm, batch.id)).catch(notify.failure);
-  }
 
   async function remove(): Promise<void> {
     await store.change((farm) => removeBatches(farm, [batch.id]));
@@ -51,19 +50,31 @@ export function EndingRows({ batch }: EndingRowsProps): ReactElement {
             icon="rotate-ccw"
             title="Resume batch"
             hint="Undo abandoning, and be reminded again"
-            onPress={resume}
+            onPress={() => setQuestion('resume')}
           />
         )}
         <ListRow icon="trash-2" danger title="Delete batch" onPress={() => setQuestion('delete')} />
       </RowGroup>
       {question === 'abandon' && (
-        <ConfirmSheet
+        <EndDateSheet
           {...asking}
+          startDate={batch.setDate}
           icon="slash"
           title="Abandon this batch?"
           body="Its reminders stop and it moves to Finished. Its records and costs are kept, and you can resume it later."
           confirmLabel="Abandon"
-          onConfirm={() => store.change((farm) => abandonBatch(farm, batch.id, today))}
+          onConfirm={(date) => store.change((farm) => abandonBatch(farm, batch.id, date))}
+        />
+      )}
+      {question === 'resume' && (
+        <ConfirmSheet
+          {...asking}
+          icon="rotate-ccw"
+          tone="primary"
+          title="Resume this batch?"
+          body={`It goes back to Active, with its reminders.${catchUpNote(batch, incubators, format)}`}
+          confirmLabel="Resume"
+          onConfirm={() => store.change((farm) => resumeBatch(farm, batch.id))}
         />
       )}
       {question === 'delete' && (

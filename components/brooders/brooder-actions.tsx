@@ -3,24 +3,15 @@ import { type ReactElement, useState } from 'react';
 
 import BrooderSheet from '@/components/brooders/brooder-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { EndDateSheet } from '@/components/ui/end-date-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { notify } from '@/components/ui/toast';
 import { useFarmStore } from '@/context/farm-context';
-import { useToday } from '@/context/today-context';
+import type { CalendarDate } from '@/lib/dates/calendar';
 import { updateBrooder, withoutRecord } from '@/lib/farm/edits';
 import type { Batch } from '@/lib/records/batch';
 import type { Brooder } from '@/lib/records/brooder';
-
-const END = {
-  icon: 'flag',
-  label: 'End brooding',
-  body: 'The daily checks stop, and these chicks move to Finished. You can resume later.',
-} as const;
-const RESUME = {
-  icon: 'rotate-ccw',
-  label: 'Resume brooding',
-  body: 'These chicks move back to Brooding, with any daily checks that are left.',
-} as const;
 
 interface BrooderActionsProps {
   brooder: Brooder;
@@ -29,14 +20,11 @@ interface BrooderActionsProps {
 
 export function BrooderActions({ brooder, batch }: BrooderActionsProps): ReactElement {
   const store = useFarmStore();
-  const today = useToday();
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'edit' | 'switch' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'edit' | 'end' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
-  const { icon, label, body } = brooder.endedOn ? RESUME : END;
 
-  function endOrResume(): Promise<void> {
-    const endedOn = brooder.endedOn ? undefined : today;
+  function setEnd(endedOn: CalendarDate | undefined): Promise<void> {
     return store.change((farm) => updateBrooder(farm, brooder.id, () => ({ endedOn })));
   }
 
@@ -65,18 +53,27 @@ export function BrooderActions({ brooder, batch }: BrooderActionsProps): ReactEl
           />
         )}
         <ListRow icon="edit-2" title="Edit brooder" onPress={() => setSheet('edit')} />
-        <ListRow icon={icon} title={label} onPress={() => setSheet('switch')} />
+        {brooder.endedOn ? (
+          <ListRow
+            icon="rotate-ccw"
+            title="Resume brooding"
+            onPress={() => void setEnd(undefined).catch(notify.failure)}
+          />
+        ) : (
+          <ListRow icon="flag" title="End brooding" onPress={() => setSheet('end')} />
+        )}
         <ListRow icon="trash-2" title="Delete brooder" danger onPress={() => setSheet('delete')} />
       </RowGroup>
       {sheet === 'edit' && <BrooderSheet brooder={brooder} batch={batch} onClose={close} />}
-      {sheet === 'switch' && (
-        <ConfirmSheet
-          icon={icon}
+      {sheet === 'end' && (
+        <EndDateSheet
+          icon="flag"
           tone="primary"
-          title={`${label}?`}
-          body={body}
-          confirmLabel={label}
-          onConfirm={endOrResume}
+          title="End brooding?"
+          body="The daily checks stop, and these chicks move to Finished. You can resume later."
+          confirmLabel="End brooding"
+          startDate={brooder.startDate}
+          onConfirm={setEnd}
           onClose={close}
         />
       )}

@@ -14,6 +14,7 @@ import { useToday } from '@/context/today-context';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { batchTitle } from '@/lib/farm/names';
 import { eggCountProblem } from '@/lib/hatch/counts';
+import { catchUpNote } from '@/lib/incubators/wording';
 import { outcomeProgress, withOutcome, withoutOutcome } from '@/lib/outcomes/endings';
 import {
   outcomeCountsForm,
@@ -49,6 +50,7 @@ export default function OutcomeSheet({
   const today = useToday();
   const navigation = useNavigation();
   const { now } = useServices();
+  const incubators = useFarm((farm) => farm.incubators);
   const brooded = useFarm(({ brooders }) => brooders.some(({ batchId }) => batchId === batch.id));
   const form = useSchemaForm(
     outcomeForm(format, batch, today),
@@ -78,7 +80,7 @@ export default function OutcomeSheet({
       onSubmit={save}
       onDelete={batch.outcome && (() => store.change((farm) => withoutOutcome(farm, batch.id)))}
       deleteLabel="Delete outcome"
-      deleteBody={`The batch goes back to Active until you record its hatch again.${brooded ? ' Its brooder and any losses are deleted too.' : ''}`}
+      deleteBody={`The batch goes back to Active until you record its hatch again.${brooded ? ' Its brooder and any losses are deleted too.' : ''}${catchUpNote(batch, incubators, format)}`}
       onClose={onClose}
     >
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">

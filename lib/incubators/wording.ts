@@ -1,5 +1,5 @@
 import { batchTitle } from '@/lib/farm/names';
-import { hasOwnClimate, runningIn, saveIncubator } from '@/lib/incubators/machines';
+import { hasOwnClimate, caughtUp, runningIn, saveIncubator } from '@/lib/incubators/machines';
 import type { Batch } from '@/lib/records/batch';
 import type { Farm } from '@/lib/records/farm';
 import type { Incubator } from '@/lib/records/incubator';
@@ -29,6 +29,21 @@ function changesTo(before: Batch, after: Batch, machineId: string, format: Forma
     hasOwnClimate(before.overrides) && !hasOwnClimate(after.overrides) && 'your own targets go',
     before.incubator.autoTurn !== autoTurn && `turning reminders ${autoTurn ? 'stop' : 'start'}`,
   ].filter((change) => change !== false);
+}
+
+/** A sentence to add when a batch runs again in machines that have changed since it ended. */
+export function catchUpNote(
+  batch: Batch,
+  incubators: readonly Incubator[],
+  format: Format,
+): string {
+  const after = caughtUp({ ...batch, outcome: undefined, abandonedOn: undefined }, incubators);
+  const changes = new Set(
+    [batch.incubator, batch.hatcher].flatMap((machine) =>
+      machine ? changesTo(batch, after, machine.id, format) : [],
+    ),
+  );
+  return changes.size > 0 ? ` Its incubator has changed, so ${[...changes].join('; ')}.` : '';
 }
 
 /** What saving this incubator would do: a line for each unfinished batch whose plan changes. */

@@ -16,7 +16,9 @@ export function withOutcome(farm: Farm, batchId: string, draft: OutcomeDraft, no
 /** With no hatch there are no chicks, so the batch's brooder goes too. */
 export function withoutOutcome(farm: Farm, batchId: string): Farm {
   return {
-    ...updateBatch(farm, batchId, () => ({ outcome: undefined })),
+    ...updateBatch(farm, batchId, (batch) =>
+      caughtUp({ ...batch, outcome: undefined }, farm.incubators),
+    ),
     brooders: farm.brooders.filter((brooder) => brooder.batchId !== batchId),
   };
 }

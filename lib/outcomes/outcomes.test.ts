@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { candlingForm } from '@/lib/candlings/candling-form';
 import { farmProblem } from '@/lib/farm/integrity';
 import { saveIncubator } from '@/lib/incubators/machines';
+import { catchUpNote } from '@/lib/incubators/wording';
 import { abandonBatch, resumeBatch, withoutOutcome } from '@/lib/outcomes/endings';
 import { outcomeForm, outcomeValues } from '@/lib/outcomes/outcome-form';
 import { standingOf, waitingAdvice } from '@/lib/outcomes/standing';
@@ -115,6 +116,10 @@ test('a resumed batch takes up what changed on its incubator meanwhile', () => {
   const refitted = { ...machine, type: 'forcedAir' as const, autoTurn: false };
   const meanwhile = saveIncubator(abandonBatch(farm, batch.id, '2027-03-05'), refitted);
 
+  expect(catchUpNote(batch, farm.incubators, format)).toBe('');
+  expect(catchUpNote(batch, meanwhile.incubators, format)).toMatch(
+    /38.6\s°C becomes 37.5\s°C; your own targets go; turning reminders start/,
+  );
   expect(resumeBatch(meanwhile, batch.id).batches).toEqual([
     {
       ...batch,

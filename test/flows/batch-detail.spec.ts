@@ -131,10 +131,12 @@ test('a batch is abandoned, resumed, then deleted with all that is its own', asy
   await app.open({ at: '2027-03-09T09:00:00Z' });
   await openBatch(page, 'Layers', 'Actions');
   await button(page, 'Abandon batch').click();
+  await pickDate(page, 'Ended on', '2027-03-08');
   await submit(page, 'Abandon');
-  await expect(figure(page, 'Batch summary')).toContainText(/Ended on day 9.*Abandoned/);
+  await expect(figure(page, 'Batch summary')).toContainText(/Ended on day 8.*Abandoned/);
   await expect(button(page, 'Mark hatched')).toBeHidden();
   await button(page, 'Resume batch').click();
+  await submit(page, 'Resume');
   await expect(figure(page, 'Batch summary')).toContainText(/Day 9 of 21.*Incubating/);
   await expectAccessible(page);
 
