@@ -31,7 +31,7 @@ export function BatchResultRow({ batch, overline, className }: BatchResultRowPro
       onPress={() => navigation.navigate('Report', { batchId: batch.id })}
       className={cn('min-h-14 flex-row items-center gap-2 py-2.5 active:bg-muted', className)}
     >
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         {overline ? <Text variant="overline">{overline}</Text> : null}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" numberOfLines={2} className="min-w-[50%] flex-1">

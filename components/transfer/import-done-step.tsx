@@ -63,7 +63,7 @@ export function ImportDoneStep({
         body="You can undo this until you leave this screen."
         className="grow-0 py-6"
       />
-      <RowTally preview={preview} takenLabel="Taken" />
+      <RowTally preview={preview} takenLabel="Imported" />
     </Screen>
   );
 }

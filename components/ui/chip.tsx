@@ -18,7 +18,7 @@ export function Chip({ label, icon, selected, className, ...rest }: ChipProps): 
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       className={cn(
-        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5 active:opacity-70',
+        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border px-3 active:opacity-70',
         selected ? 'border-primary bg-primary' : 'border-border bg-muted',
         className,
       )}

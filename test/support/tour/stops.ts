@@ -3,19 +3,17 @@ import type { Page } from '@playwright/test';
 import { fill } from '../batch-screen';
 import { chooseFile } from '../choose-file';
 import { fixturePath } from '../importing';
-import { fillIncubator } from '../start-batch';
+import { fillIncubator, tap } from '../start-batch';
 import type { Stop } from './walk';
 
 const BACK = 'Back$';
 const CLOSE = 'Close$';
 
 const type = (label: string, text: string) => (page: Page) => fill(page, { [label]: text });
-const search = (text: string) => (page: Page) =>
-  page
-    .getByLabel(/^Search/)
-    .filter({ visible: true })
-    .last()
-    .fill(text);
+const searchIn = (label: string) => (text: string) => (page: Page) =>
+  page.getByLabel(label, { exact: true }).fill(text);
+const search = searchIn('Search batches');
+const lookUp = searchIn('Search guides');
 const choose = (name: string) => (page: Page) => chooseFile(page, fixturePath(name));
 const story = (title: string) => `.*${title}`;
 /** A card is told from its chores by its figures. */
@@ -24,6 +22,11 @@ const batch = (title: string) => [search(title), `${title}.*(Humidity|Hatch rate
 async function damageRecords(page: Page) {
   await page.evaluate(() => localStorage.setItem('pipday:head', '{'));
   await page.reload();
+}
+
+async function leaveForm(page: Page) {
+  await tap(page, 'Close');
+  await tap(page, 'Discard');
 }
 
 interface Tour {
@@ -99,7 +102,7 @@ export const TOURS: Record<string, Tour> = {
     ['compare incubators', ['Incubator$'], 'All birds'],
     ['guides', [BACK, 'Guides'], 'Articles'],
     ['questions', ['Questions', 'Setting Good'], 'How old can a hatching egg be?'],
-    ['guide search', [search('candling')], 'articles'],
+    ['guide search', [lookUp('candling')], 'articles'],
     ['guide', ['How to candle'], 'Read next'],
   ]),
   Stories: onSampleFarm([
@@ -130,6 +133,32 @@ export const TOURS: Record<string, Tour> = {
     ['export', [CLOSE, BACK, 'Export'], 'Batches as CSV'],
     ['import', [BACK, 'Import past hatches'], 'Get the template'],
     ['import preview', [choose('hatches/strangers-and-faults.csv')], 'Needs your answer'],
+    [
+      'import finished',
+      ['Bird “Silkie”', 'Chicken', 'Incubator “Barn”', 'Barn cabinet', 'Import \\d'],
+      'Undo import',
+    ],
+  ]),
+  'lesser sheets': onSampleFarm([
+    [
+      'guide with a picture and a table',
+      ['Guides', lookUp('air cell'), 'Reading the air cell'],
+      'Read next',
+    ],
+    ['logger days', [BACK, 'Batches', ...batch('Laying quail')], 'Logger'],
+    ['numbered eggs', ['Log$', 'Weigh eggs', 'Numbered eggs'], 'Add an egg'],
+    [
+      'electricity',
+      [leaveForm, 'Money$', 'Add cost', 'Electricity', 'From watts'],
+      'Price per kWh',
+    ],
+    ['CSV ready', [leaveForm, 'Actions', 'Summary as CSV'], 'Save to a folder'],
+    ['time picker', [CLOSE, BACK, 'Settings', 'Reminders', 'Reminder time'], 'Cancel'],
+    [
+      'restore',
+      ['Cancel', BACK, 'Backup and restore', 'Restore the automatic copy'],
+      'Restore the automatic copy?',
+    ],
   ]),
   'things going wrong': {
     switches: 'demo&notifications=denied&stories=',
