@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { chooseBackup, saveBackup } from '../backup-screen';
 import { fill } from '../batch-screen';
 import { chooseFile } from '../choose-file';
 import { fixturePath } from '../importing';
@@ -27,6 +28,13 @@ async function damageRecords(page: Page) {
 async function leaveForm(page: Page) {
   await tap(page, 'Close');
   await tap(page, 'Discard');
+}
+
+async function openSavedBackup(page: Page) {
+  const [saved] = await Promise.all([saveBackup(page), page.getByText('Backup saved').waitFor()]);
+  // Axe would take a fading toast for faint text.
+  await page.getByText('Backup saved').waitFor({ state: 'hidden' });
+  await chooseBackup(page, await saved.path());
 }
 
 interface Tour {
@@ -130,7 +138,8 @@ export const TOURS: Record<string, Tour> = {
     ['reminders', [CLOSE, 'Reminders'], 'Coming up'],
     ['backup', [BACK, 'Backup and restore'], 'Make a backup file'],
     ['backup ready', ['Make a backup file'], 'Your backup is ready'],
-    ['export', [CLOSE, BACK, 'Export'], 'Batches as CSV'],
+    ['restore', [openSavedBackup], 'Restore this backup?'],
+    ['export', ['Cancel', BACK, 'Export'], 'Batches as CSV'],
     ['import', [BACK, 'Import past hatches'], 'Get the template'],
     ['import preview', [choose('hatches/strangers-and-faults.csv')], 'Needs your answer'],
     [
@@ -154,11 +163,6 @@ export const TOURS: Record<string, Tour> = {
     ],
     ['CSV ready', [leaveForm, 'Actions', 'Summary as CSV'], 'Save to a folder'],
     ['time picker', [CLOSE, BACK, 'Settings', 'Reminders', 'Reminder time'], 'Cancel'],
-    [
-      'restore',
-      ['Cancel', BACK, 'Backup and restore', 'Restore the automatic copy'],
-      'Restore the automatic copy?',
-    ],
   ]),
   'things going wrong': {
     switches: 'demo&notifications=denied&stories=',
