@@ -91,8 +91,7 @@ export default function BatchesScreen(): ReactElement {
           scroll={false}
         >
           <ShelfList
-            // A list that shrinks while its rows are being measured throws, so each search has its own.
-            key={`${shelf} ${query}`}
+            key={shelf}
             items={inListOrder(shelves, shelf, today)}
             header={shelf === 'active' && !query ? notices : null}
             footer={shelf === 'brooding' && !query ? boughtChicks : null}

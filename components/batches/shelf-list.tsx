@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { BatchCard } from '@/components/batches/batch-card';
 import { BrooderCard } from '@/components/brooders/brooder-card';
 import { isBatch, type ShelfItem } from '@/lib/batches/shelves';
 
 const GUTTER = { paddingHorizontal: 16, paddingBottom: 24 };
-// Otherwise a batch that joins the top of the list would be scrolled out of sight.
-const FROM_THE_TOP = { disabled: true };
+// One screenful, drawn in one pass. FlashList would measure and redraw before the first paint.
+const FIRST_CARDS = { alone: 4, underHeader: 2 };
+const SCREENFULS_KEPT = 5;
 
 function drawCard({ item }: { item: ShelfItem }): ReactElement {
   return (
@@ -27,16 +27,17 @@ interface ShelfListProps {
 
 export function ShelfList({ items, header, footer, empty }: ShelfListProps): ReactElement {
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={drawCard}
       keyExtractor={({ id }) => id}
-      getItemType={(item) => (isBatch(item) ? 'batch' : 'brooder')}
       ListHeaderComponent={header}
       ListFooterComponent={items.length > 0 ? footer : null}
       ListEmptyComponent={empty}
       contentContainerStyle={GUTTER}
-      maintainVisibleContentPosition={FROM_THE_TOP}
+      initialNumToRender={header ? FIRST_CARDS.underHeader : FIRST_CARDS.alone}
+      maxToRenderPerBatch={FIRST_CARDS.alone}
+      windowSize={SCREENFULS_KEPT}
       keyboardShouldPersistTaps="handled"
     />
   );
