@@ -15,7 +15,7 @@ export function EggFields({ control, setting }: WeightFieldsProps): ReactElement
   return (
     <>
       <Text variant="muted">
-        Number the eggs in pencil. Leave blank any that you have taken out.
+        Mark each egg with its number. Leave blank any that you have taken out.
       </Text>
       <View className="flex-row flex-wrap justify-between gap-y-3">
         {fields.map(({ id }, index) => (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/context/format-context';
 import { adviceFor, projectedLoss, type WeightOutlook } from '@/lib/weighings/outlook';
 
-const PACES = { raise: ' fast', lower: ' slow', hold: '' };
+const PACES = { raise: ' (fast)', lower: ' (slow)', hold: '' };
 
 interface EggLossesProps {
   outlook: WeightOutlook;

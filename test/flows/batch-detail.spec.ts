@@ -80,6 +80,25 @@ test('a failed write says so and keeps the form', async ({ app, page }) => {
   ]);
 });
 
+test('a log that cannot be read is not shown as empty', async ({ app, page }) => {
+  const readings = { [batch.id]: [aReading('2027-03-01T08:00', 37.7)] };
+  await seedFarm(page, aFarm({ batches: [batch], logs: { readings } }));
+  await app.open();
+  await button(page, 'Layers').last().waitFor();
+  const working = await page.evaluateHandle(() => Storage.prototype.getItem);
+  await page.evaluate(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('Busy');
+    };
+  });
+  await openBatch(page, 'Layers');
+  await expect(page.getByRole('alert')).toContainText('The log could not be opened');
+
+  await working.evaluate((getItem) => void (Storage.prototype.getItem = getItem));
+  await button(page, 'Try again').click();
+  await expect(dayRow(page, 1)).toContainText('37.7 °C');
+});
+
 test('the day rolls over at midnight, and a late hatch waits for its keeper', async ({
   app,
   page,

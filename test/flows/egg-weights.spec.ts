@@ -36,7 +36,7 @@ test('numbered eggs stay on track when the heaviest is taken out', async ({ app,
   await submit(page, 'Save weights');
   await expect(page.getByText('Lower the humidity')).toBeVisible();
   await button(page, 'Each egg').click();
-  await expect(figure(page, 'Egg 3')).toContainText('4.0 % slow');
+  await expect(figure(page, 'Egg 3')).toContainText('4.0 % (slow)');
 });
 
 test('a tray first weighed late is followed past the eggs taken off it', async ({ app, page }) => {
