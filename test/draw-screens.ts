@@ -21,7 +21,7 @@ const SCREENS: ['light' | 'dark', (page: Page) => Promise<unknown>][] = [
     async (page) => {
       await openTab(page, 'Brooding');
       await button(page, 'Replacement hens').click();
-      await button(page, 'Hatch report').click();
+      await button(page, 'View report').click();
       await figure(page, 'How it adds up').waitFor();
     },
   ],
