@@ -11,6 +11,7 @@ import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import type { Stage } from '@/constants/guides/guide';
 import { cn } from '@/lib/class-names';
+import { sumOf } from '@/lib/units/rounding';
 
 type Listing = 'articles' | 'questions';
 
@@ -26,8 +27,7 @@ interface StageListProps {
 
 export function StageList({ stages }: StageListProps): ReactElement {
   const [listing, setListing] = useState<Listing>('articles');
-  const countOf = (kind: Listing): number =>
-    stages.reduce((sum, stage) => sum + stage[kind].length, 0);
+  const countOf = (kind: Listing): number => sumOf(stages, (stage) => stage[kind].length);
   return (
     <>
       <Card tone="primary" className="flex-row items-center rounded-3xl">

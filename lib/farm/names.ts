@@ -16,6 +16,11 @@ export function batchTitle(batch: Pick<Batch, 'name' | 'bird' | 'breed'>): strin
   return batch.name ?? birdAndBreed(batch);
 }
 
+/** "Chicken (set 1 Mar)". */
+export function datedTitle(batch: Batch, title = batchTitle(batch)): string {
+  return `${title} (set ${shortDate(batch.setDate)})`;
+}
+
 /** Weekly sets share a title, and the keeper must know which tray is meant. */
 export function distinctTitle(
   batch: Batch,
@@ -24,7 +29,7 @@ export function distinctTitle(
 ): string {
   const title = titleOf(batch);
   const shared = among.some((other) => other.id !== batch.id && titleOf(other) === title);
-  return shared ? `${title} (set ${shortDate(batch.setDate)})` : title;
+  return shared ? datedTitle(batch, title) : title;
 }
 
 export function listOfTitles(batches: readonly Batch[]): string {

@@ -2,7 +2,7 @@ import type { Caution } from '@/lib/birds/cautions';
 import { type CalendarDate, shiftDate } from '@/lib/dates/calendar';
 import { shortDate } from '@/lib/dates/format';
 import { withRecord } from '@/lib/farm/edits';
-import { batchTitle } from '@/lib/farm/names';
+import { datedTitle } from '@/lib/farm/names';
 import { usesMachine } from '@/lib/incubators/machines';
 import {
   daysAhead,
@@ -46,10 +46,7 @@ function humidityWarning(
     .sort((a, b) => compareText(a.from, b.from));
   if (!first) return undefined;
   const { hatching, younger } = first;
-  const called = (stay: Stay): string =>
-    stay === own
-      ? 'this batch'
-      : `${batchTitle(stay.batch)} (set ${shortDate(stay.batch.setDate)})`;
+  const called = (stay: Stay): string => (stay === own ? 'this batch' : datedTitle(stay.batch));
   const more =
     later.length > 0
       ? ` ${counted(later.length, 'more overlap follows', 'more overlaps follow')}.`
